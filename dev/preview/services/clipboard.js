@@ -1,0 +1,3 @@
+export const clipboard = {
+    copyText: (text) => navigator.clipboard.writeText(text),
+};

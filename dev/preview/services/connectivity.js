@@ -1,0 +1,13 @@
+export const connectivity = {
+    /** Like NetInfo, calls `listener` with the current state and then on every change. */
+    subscribe: (listener) => {
+        const notifyListener = () => listener(navigator.onLine);
+        window.addEventListener('online', notifyListener);
+        window.addEventListener('offline', notifyListener);
+        notifyListener();
+        return () => {
+            window.removeEventListener('online', notifyListener);
+            window.removeEventListener('offline', notifyListener);
+        };
+    },
+};
