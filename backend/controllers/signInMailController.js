@@ -1,0 +1,57 @@
+import { magicLinkRequestSchema, verifyRequestSchema } from '../../common/rules/accountSchemas.js';
+import { HttpError, createFieldError, parseInput } from '../errors.js';
+import { createSignInMail } from '../mail/signInMail.js';
+import { getCodeExpiry } from '../security/expiry.js';
+import { generateSecret, generateShortCode, hashCode, hashText } from '../security/secrets.js';
+import { renderBrokenLinkPage, renderSignInPage } from '../views/signInPage.js';
+
+const linkQuerySchema = verifyRequestSchema.pick({ email: true, code: true });
+
+const requireAllowedDomain = (email, allowedDomains) => {
+    if (allowedDomains.length > 0 && !allowedDomains.includes(email.split('@')[1])) {
+        const endings = allowedDomains.map((domain) => `@${domain}`).join(' or ');
+        throw createFieldError('email', `Use your school email address, ending in ${endings}.`);
+    }
+};
+
+export const createSignInMailController = ({ models, mailer, settings, clock, rateLimits }) => ({
+    sendSignInMail: async (request, response) => {
+        const { ip } = request;
+        const { email } = parseInput(magicLinkRequestSchema, request.body);
+        requireAllowedDomain(email, settings.allowedEmailDomains);
+        await rateLimits.mailsPerEmail.countAttempt(email);
+        await rateLimits.mailsPerIp.countAttempt(ip);
+
+        const shortCode = generateShortCode();
+        const linkCode = generateSecret();
+        await models.signInCodes.insertCodes({
+            emailHash: hashText(email),
+            shortCodeHash: hashCode(email, shortCode),
+            linkCodeHash: hashCode(email, linkCode),
+            expiresAt: getCodeExpiry(clock.now()),
+        });
+        try {
+            await mailer.sendMail(
+                createSignInMail({ email, shortCode, linkCode, publicUrl: settings.publicUrl }),
+            );
+        } catch (cause) {
+            await rateLimits.mailsPerEmail.refundAttempt(email);
+            throw new HttpError(
+                503,
+                "We couldn't send the email. Check the address, or try again soon.",
+                { cause },
+            );
+        }
+        response.status(202).json({});
+    },
+
+    // School mail scanners fetch links, so this page neither checks nor consumes the code.
+    showSignInPage: (request, response) => {
+        const query = linkQuerySchema.safeParse(request.query);
+        if (query.success) {
+            response.send(renderSignInPage(query.data));
+        } else {
+            response.status(400).send(renderBrokenLinkPage());
+        }
+    },
+});

@@ -1,0 +1,17 @@
+import { createClubModel } from './clubs.js';
+import { createEpochModel } from './epoch.js';
+import { createRateLimitModel } from './rateLimits.js';
+import { createRecordModel } from './records.js';
+import { createSignInCodeModel } from './signInCodes.js';
+import { createTokenModel } from './tokens.js';
+import { createUserModel } from './users.js';
+
+export const createModels = (database) => ({
+    clubs: createClubModel(database),
+    epoch: createEpochModel(database),
+    rateLimits: createRateLimitModel(database),
+    records: createRecordModel(database),
+    signInCodes: createSignInCodeModel(database),
+    tokens: createTokenModel(database),
+    users: createUserModel(database),
+});

@@ -1,0 +1,9 @@
+import { createAccountController } from '../controllers/accountController.js';
+
+export const registerAccountRoutes = (router, context) => {
+    const { signedIn } = context.guards;
+    const controller = createAccountController(context);
+    router.get('/me', signedIn, controller.showAccount);
+    router.patch('/me', signedIn, controller.patchAccount);
+    router.put('/me/targets', signedIn, controller.replaceTargets);
+};

@@ -1,0 +1,5 @@
+import { createHealthController } from '../controllers/healthController.js';
+
+export const registerHealthRoutes = (router, context) => {
+    router.get('/health', createHealthController(context).checkHealth);
+};

@@ -1,0 +1,16 @@
+import { parseIdParameter } from '../middleware/idParameter.js';
+import { registerAccountRoutes } from './accountRoutes.js';
+import { registerClubRoutes } from './clubRoutes.js';
+import { registerCredentialRoutes } from './credentialRoutes.js';
+import { registerHealthRoutes } from './healthRoutes.js';
+import { registerSyncRoutes } from './syncRoutes.js';
+
+/** `context` is `{ models, mailer, settings, clock, guards, rateLimits }`. */
+export const registerRoutes = (router, context) => {
+    router.param('id', parseIdParameter);
+    registerAccountRoutes(router, context);
+    registerClubRoutes(router, context);
+    registerCredentialRoutes(router, context);
+    registerHealthRoutes(router, context);
+    registerSyncRoutes(router, context);
+};

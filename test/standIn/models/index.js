@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { createClubModel } from './clubs.js';
+import { createEpochModel } from './epoch.js';
+import { createRecordModel } from './records.js';
+import { createSignInCodeModel } from './signInCodes.js';
+import { createTokenModel } from './tokens.js';
+import { createUserModel } from './users.js';
+
+/** Each table is an array of rows with camelCase fields. */
+export const createTables = () => ({
+    clubs: [],
+    epoch: randomUUID(),
+    records: [],
+    signInCodes: [],
+    tokens: [],
+    users: [],
+});
+
+/** In-memory versions of the methods of backend/models that requests use. */
+export const createMemoryModels = (tables) => ({
+    clubs: createClubModel(tables),
+    epoch: createEpochModel(tables),
+    rateLimits: { createLimiter: (options) => new RateLimiterMemory(options) },
+    records: createRecordModel(tables),
+    signInCodes: createSignInCodeModel(tables),
+    tokens: createTokenModel(tables),
+    users: createUserModel(tables),
+});
