@@ -1,12 +1,18 @@
+import back from './exercises/back.json' with { type: 'json' };
+import biceps from './exercises/biceps.json' with { type: 'json' };
 import calves from './exercises/calves.json' with { type: 'json' };
+import cardio from './exercises/cardio.json' with { type: 'json' };
 import chest from './exercises/chest.json' with { type: 'json' };
 import core from './exercises/core.json' with { type: 'json' };
+import forearms from './exercises/forearms.json' with { type: 'json' };
+import fullBody from './exercises/full-body.json' with { type: 'json' };
 import glutes from './exercises/glutes.json' with { type: 'json' };
 import hamstrings from './exercises/hamstrings.json' with { type: 'json' };
 import hips from './exercises/hips.json' with { type: 'json' };
 import neck from './exercises/neck.json' with { type: 'json' };
 import quads from './exercises/quads.json' with { type: 'json' };
 import shoulders from './exercises/shoulders.json' with { type: 'json' };
+import triceps from './exercises/triceps.json' with { type: 'json' };
 
 export const MUSCLE_GROUPS = [
     'Chest',
@@ -43,7 +49,11 @@ export const EQUIPMENT_TYPES = [
 
 export const EXERCISES = [
     ...chest,
+    ...back,
     ...shoulders,
+    ...biceps,
+    ...triceps,
+    ...forearms,
     ...core,
     ...quads,
     ...hamstrings,
@@ -51,6 +61,8 @@ export const EXERCISES = [
     ...hips,
     ...calves,
     ...neck,
+    ...fullBody,
+    ...cardio,
 ];
 
 const exercisesById = new Map(EXERCISES.map((exercise) => [exercise.id, exercise]));

@@ -4,7 +4,12 @@ import { FOODS } from './foods.js';
 import { createQueryParser } from './search/query.js';
 import { sortByPopularity } from './search/ranking.js';
 import { createSearchIndex, searchIndexes } from './search/searchIndex.js';
-import { EXERCISE_KEYWORDS, EXERCISE_VOCABULARY, FOOD_VOCABULARY } from './search/vocabulary.js';
+import {
+    EXERCISE_KEYWORDS,
+    EXERCISE_VOCABULARY,
+    FOOD_KEYWORDS,
+    FOOD_VOCABULARY,
+} from './search/vocabulary.js';
 
 const parseExerciseQuery = createQueryParser(EXERCISE_VOCABULARY);
 const parseFoodQuery = createQueryParser(FOOD_VOCABULARY);
@@ -12,11 +17,13 @@ const parseFoodQuery = createQueryParser(FOOD_VOCABULARY);
 const getExerciseKeywords = ({ muscleGroup, equipment }) =>
     [muscleGroup, equipment].flatMap((label) => [label, ...(EXERCISE_KEYWORDS[label] ?? [])]);
 
+const getFoodKeywords = ({ category }) => FOOD_KEYWORDS[category] ?? [];
+
 // Keyed by array identity, so custom exercises are reindexed only when their array is replaced.
 const getExerciseIndex = memoize((exercises) => createSearchIndex(exercises, getExerciseKeywords), {
     cache: new WeakMap(),
 });
-const getFoodIndex = once(() => createSearchIndex(FOODS, ({ category }) => [category]));
+const getFoodIndex = once(() => createSearchIndex(FOODS, getFoodKeywords));
 
 /** Builds the exercise index ahead of the first keystroke. Idempotent. */
 export const prepareExerciseSearch = () => {
@@ -30,13 +37,13 @@ export const prepareFoodSearch = () => {
 
 /** Returns matching exercises, best first. An empty query returns all and builds no index. */
 export const findExercises = (query, { muscleGroup, equipment, customExercises = [] } = {}) => {
-    const variants = parseExerciseQuery(query);
+    const parsedQuery = parseExerciseQuery(query);
     const exercises =
-        variants.length === 0
+        parsedQuery.variants.length === 0
             ? sortByPopularity([...customExercises, ...EXERCISES])
             : searchIndexes(
                   [getExerciseIndex(customExercises), getExerciseIndex(EXERCISES)],
-                  variants,
+                  parsedQuery,
               );
     return exercises.filter(
         (exercise) =>
@@ -47,8 +54,8 @@ export const findExercises = (query, { muscleGroup, equipment, customExercises =
 
 /** Returns matching foods, best first. An empty query returns all and builds no index. */
 export const findFoods = (query) => {
-    const variants = parseFoodQuery(query);
-    return variants.length === 0
+    const parsedQuery = parseFoodQuery(query);
+    return parsedQuery.variants.length === 0
         ? sortByPopularity(FOODS)
-        : searchIndexes([getFoodIndex()], variants);
+        : searchIndexes([getFoodIndex()], parsedQuery);
 };

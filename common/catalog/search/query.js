@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { range, uniqBy, windowed } from 'es-toolkit';
 import { splitWords } from './terms.js';
 
 const MAX_QUERY_LENGTH = 80;
@@ -11,10 +11,12 @@ const joinPairAt = (words, index) => [
 ];
 
 /**
- * Returns a parser from a query to its variants, each an array of words: as typed, without
- * `stopWords` and with `synonyms` substituted, and with each adjacent pair joined.
+ * Returns a query parser, whose phrases are arrays of words:
+ * - `variants`: the query as typed, with `stopWords` removed and `synonyms` substituted, and with
+ *   each adjacent pair joined. Empty when the query has no words.
+ * - `subphrasesByLength`: its shorter runs of at least `minSubphraseLength` words, longest first.
  */
-export const createQueryParser = ({ synonyms, stopWords }) => {
+export const createQueryParser = ({ synonyms, stopWords, minSubphraseLength }) => {
     const replacements = new Map([
         ...stopWords.map((word) => [splitWords(word)[0], []]),
         ...Object.entries(synonyms).map(([word, synonym]) => [
@@ -28,6 +30,10 @@ export const createQueryParser = ({ synonyms, stopWords }) => {
         const words = typedWords.flatMap((word) => replacements.get(word) ?? word);
         const joinedVariants = words.slice(1).map((_, index) => joinPairAt(words, index));
         const variants = [typedWords, words, ...joinedVariants].filter(({ length }) => length > 0);
-        return uniqBy(variants, (variant) => variant.join(' '));
+        const subphraseLengths = range(words.length - 1, minSubphraseLength - 1, -1);
+        return {
+            variants: uniqBy(variants, (variant) => variant.join(' ')),
+            subphrasesByLength: subphraseLengths.map((length) => windowed(words, length)),
+        };
     };
 };

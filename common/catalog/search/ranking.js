@@ -1,10 +1,12 @@
 import { orderBy } from 'es-toolkit';
-import { getPhraseKeys, splitWords } from './terms.js';
+import { splitWords, stemWord } from './terms.js';
 
 const POINTS = {
     wordMatch: 100,
+    exactName: 80,
     exactTitle: 60,
     exactAlias: 55,
+    reordered: -15,
     titlePrefix: 8,
     popularityStep: 14,
     titleWord: -2,
@@ -18,34 +20,42 @@ const getPopularity = (record) => record.popularity ?? DEFAULT_POPULARITY;
 export const sortByPopularity = (records) =>
     orderBy(records, [getPopularity, 'name'], ['desc', 'asc']);
 
+const getJoinedKey = (words) => words.map(stemWord).join('');
+
+const getUnorderedKey = (words) => words.map(stemWord).sort().join(' ');
+
+const getKeyEntries = (phrase, points) => {
+    const words = splitWords(phrase);
+    return [
+        [getUnorderedKey(words), points + POINTS.reordered],
+        [getJoinedKey(words), points],
+    ];
+};
+
 /** Precomputes the inputs of `scoreMatch`. A record's title is its name up to the first comma. */
 export const getRankingFeatures = (record) => {
-    const titleWords = splitWords(record.name.split(',')[0]);
+    const [title] = record.name.split(',');
+    const titleWords = splitWords(title);
     return {
         joinedTitle: titleWords.join(''),
-        titleKeys: [titleWords, splitWords(record.name)].flatMap(getPhraseKeys),
-        aliasKeys: (record.aliases ?? []).map(splitWords).flatMap(getPhraseKeys),
+        pointsByKey: new Map([
+            ...(record.aliases ?? []).flatMap((alias) => getKeyEntries(alias, POINTS.exactAlias)),
+            ...getKeyEntries(title, POINTS.exactTitle),
+            ...getKeyEntries(record.name, POINTS.exactName),
+        ]),
         baseScore:
             getPopularity(record) * POINTS.popularityStep + titleWords.length * POINTS.titleWord,
     };
 };
 
-const getPhrasePoints = ({ joinedTitle, titleKeys, aliasKeys }, joinedQuery, queryKeys) => {
-    if (queryKeys.some((key) => titleKeys.includes(key))) {
-        return POINTS.exactTitle;
-    }
-    if (queryKeys.some((key) => aliasKeys.includes(key))) {
-        return POINTS.exactAlias;
-    }
-    return joinedTitle.startsWith(joinedQuery) ? POINTS.titlePrefix : 0;
-};
-
-/** Returns `scoreMatch(features, meanWeight)` for one query variant; higher ranks first. */
+/** Returns `scoreMatch(features, meanWeight)` for one query phrase; higher ranks first. */
 export const createScorer = (words) => {
-    const joinedQuery = words.join('');
-    const queryKeys = getPhraseKeys(words);
-    return (features, meanWeight) =>
-        features.baseScore +
+    const joinedWords = words.join('');
+    const joinedKey = getJoinedKey(words);
+    const unorderedKey = getUnorderedKey(words);
+    return ({ baseScore, joinedTitle, pointsByKey }, meanWeight) =>
+        baseScore +
         meanWeight * POINTS.wordMatch +
-        getPhrasePoints(features, joinedQuery, queryKeys);
+        (pointsByKey.get(joinedKey) ?? pointsByKey.get(unorderedKey) ?? 0) +
+        (joinedTitle.startsWith(joinedWords) ? POINTS.titlePrefix : 0);
 };

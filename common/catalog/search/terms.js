@@ -32,9 +32,3 @@ export const extractPrefixes = (text) =>
             word.slice(0, MIN_PREFIX_LENGTH + offset),
         ),
     );
-
-/** Returns two keys for a phrase: one independent of spacing, one independent of word order. */
-export const getPhraseKeys = (words) => {
-    const stems = words.map(stemWord);
-    return [stems.join(''), [...stems].sort().join(' ')];
-};

@@ -10,6 +10,8 @@ export const EXERCISE_VOCABULARY = {
         dbs: 'dumbbell',
         dl: 'deadlift',
         ghr: 'glute ham raise',
+        ham: 'hamstring',
+        hams: 'hamstring',
         hspu: 'handstand push up',
         kb: 'kettlebell',
         kbs: 'kettlebell',
@@ -37,6 +39,7 @@ export const EXERCISE_VOCABULARY = {
         'with',
         'workout',
     ],
+    minSubphraseLength: 2,
 };
 
 export const FOOD_VOCABULARY = {
@@ -50,32 +53,8 @@ export const FOOD_VOCABULARY = {
         yogurt: 'yoghurt',
         wholewheat: 'wholemeal',
     },
-    stopWords: [
-        'a',
-        'an',
-        'and',
-        'bottle',
-        'bowl',
-        'can',
-        'cup',
-        'fresh',
-        'glass',
-        'homemade',
-        'in',
-        'large',
-        'medium',
-        'n',
-        'of',
-        'on',
-        'packet',
-        'piece',
-        'plain',
-        'slice',
-        'slices',
-        'small',
-        'the',
-        'with',
-    ],
+    stopWords: ['a', 'an', 'and', 'in', 'n', 'of', 'on', 'the', 'with'],
+    minSubphraseLength: 1,
 };
 
 /** Extra search words for a muscle group or an equipment type. */
@@ -95,4 +74,16 @@ export const EXERCISE_KEYWORDS = {
     Bodyweight: ['calisthenics', 'no equipment'],
     'Exercise ball': ['gym ball', 'stability ball', 'swiss ball'],
     'Foam roller': ['foam rolling'],
+};
+
+/** Search words for a food category. Its label would make "eggs" match milk and cheese. */
+export const FOOD_KEYWORDS = {
+    'Dairy and eggs': ['dairy'],
+    Drinks: ['drinks'],
+    'Fish and seafood': ['fish', 'seafood'],
+    Fruit: ['fruit'],
+    'Meals and takeaways': ['meals', 'takeaways'],
+    Meat: ['meat'],
+    'Snacks and sweets': ['snacks'],
+    Vegetables: ['vegetables'],
 };

@@ -16,8 +16,8 @@ const getTranspositions = (word) =>
 const buildLiteralQueries = (word) => [stemWord(word), { queries: [word], prefix: true }];
 
 // MiniSearch counts a transposition as two edits, so transpositions are queried separately.
-const buildTypoQueries = (word) => [
-    ...getTranspositions(word).flatMap(buildLiteralQueries),
+const buildFuzzyQueries = (word) => [
+    ...[word, ...getTranspositions(word)].flatMap(buildLiteralQueries),
     {
         queries: [word, stemWord(word)],
         fuzzy: word.length >= MIN_TYPO_LENGTH ? 1 : false,
@@ -44,10 +44,10 @@ const getBestWeight = (fieldsByTerm, word, stem) => {
 };
 
 /**
- * Indexes `records` and returns `matchWord(word, allowTypos)`, which maps the array index of each
- * matching record to a weight in (0, 1].
+ * Indexes `records` and returns two matchers. Each takes a word and returns a Map from the array
+ * index of each matching record to a weight in (0, 1]; `matchFuzzy` also allows one typo.
  */
-export const createWordMatcher = (records, getKeywords) => {
+export const createWordMatchers = (records, getKeywords) => {
     const miniSearch = new MiniSearch({
         fields: Object.keys(FIELD_WEIGHTS),
         tokenize: (text, field) => (field === 'prefixes' ? extractPrefixes : extractTerms)(text),
@@ -63,13 +63,13 @@ export const createWordMatcher = (records, getKeywords) => {
         })),
     );
 
-    return (word, allowTypos) => {
+    const createMatcher = (buildQueries) => (word) => {
         const stem = stemWord(word);
-        const queries = [
-            ...buildLiteralQueries(word),
-            ...(allowTypos ? buildTypoQueries(word) : []),
-        ];
-        const results = miniSearch.search({ queries });
+        const results = miniSearch.search({ queries: buildQueries(word) });
         return new Map(results.map(({ id, match }) => [id, getBestWeight(match, word, stem)]));
+    };
+    return {
+        matchLiteral: createMatcher(buildLiteralQueries),
+        matchFuzzy: createMatcher(buildFuzzyQueries),
     };
 };
