@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit';
-import { splitWords, stemWord } from './terms.js';
+import { getTitle, splitWords, stemWord } from './terms.js';
 
 const POINTS = {
     wordMatch: 100,
@@ -32,9 +32,9 @@ const getKeyEntries = (phrase, points) => {
     ];
 };
 
-/** Precomputes the inputs of `scoreMatch`. A record's title is its name up to the first comma. */
+/** Precomputes the inputs of `scoreMatch`. */
 export const getRankingFeatures = (record) => {
-    const [title] = record.name.split(',');
+    const title = getTitle(record.name);
     const titleWords = splitWords(title);
     return {
         joinedTitle: titleWords.join(''),

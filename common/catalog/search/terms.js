@@ -25,10 +25,13 @@ export const extractTerms = (text) =>
         return [...words, ...joinedPairs].map(stemWord);
     });
 
-/** Returns the proper prefixes of each word, against which a half-typed typo is matched. */
+/** Returns the unstemmed prefixes of each word, against which a half-typed typo is matched. */
 export const extractPrefixes = (text) =>
     splitWords(text).flatMap((word) =>
-        Array.from({ length: word.length - MIN_PREFIX_LENGTH }, (_, offset) =>
+        Array.from({ length: word.length - MIN_PREFIX_LENGTH + 1 }, (_, offset) =>
             word.slice(0, MIN_PREFIX_LENGTH + offset),
         ),
     );
+
+/** Returns a name up to its first comma: "Egg" for "Egg, boiled". */
+export const getTitle = (name) => name.split(',')[0];
