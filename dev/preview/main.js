@@ -1,28 +1,30 @@
 import { createDomElement } from './createDomElement.js';
+import { consumeLink, forwardLink } from './deepLinks.js';
 
 const rootElement = document.getElementById('root');
 const desktopQuery = window.matchMedia('(min-width: 600px) and (pointer: fine)');
 
 // An iframe gives the app a phone-sized window, so dimensions and modals behave as on a phone.
 const renderPhoneFrame = () => {
-    const frame = createDomElement('iframe', {
-        className: 'phone-frame',
-        title: 'Chalkbell',
-        src: window.location.href,
-    });
-    const clearHash = () => window.history.replaceState(null, '', window.location.pathname);
-    rootElement.append(frame);
-    clearHash();
-    window.addEventListener('hashchange', () => {
-        frame.contentWindow.location.hash = window.location.hash;
-        clearHash();
-    });
+    const src = window.location.href;
+    rootElement.append(
+        createDomElement('iframe', { className: 'phone-frame', title: 'Chalkbell', src }),
+    );
+    consumeLink();
+};
+
+const renderPage = async () => {
+    if (await forwardLink()) {
+        const message = 'The link opened in the tab where Chalkbell is running. Close this tab.';
+        rootElement.append(createDomElement('div', { className: 'web-page' }, message));
+    } else if (desktopQuery.matches) {
+        renderPhoneFrame();
+    } else {
+        const { renderApp } = await import('./renderApp.js');
+        await renderApp(rootElement);
+    }
 };
 
 desktopQuery.addEventListener('change', () => window.location.reload());
-
-if (desktopQuery.matches) {
-    renderPhoneFrame();
-} else {
-    import('./renderApp.js').then(({ renderApp }) => renderApp(rootElement));
-}
+window.addEventListener('hashchange', forwardLink);
+renderPage();

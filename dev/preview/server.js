@@ -11,7 +11,7 @@ const createServerOptions = ({ apiUrl, port }) => ({
 
 const describeServer = (server) => ({
     url: `http://127.0.0.1:${server.httpServer.address().port}`,
-    close: () => server.close(),
+    stop: () => server.close(),
 });
 
 /** Serves the preview from source, reloading on every change. */
