@@ -107,6 +107,10 @@ export const createPhone = async (browser, previewUrl, options = {}) => {
         drag: (source, destination) => dragByTouch(page, source, destination),
         readClipboard: () => page.evaluate(() => navigator.clipboard.readText()),
         takeScreenshot: (path) => page.screenshot({ path, animations: 'disabled' }),
+        close: async () => {
+            await context.unrouteAll({ behavior: 'ignoreErrors' });
+            await context.close();
+        },
         ...createNetworkControls(context, previewUrl),
         ...createNotificationControls(page),
         ...createPickerControls(page),
