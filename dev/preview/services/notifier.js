@@ -14,10 +14,10 @@ const readSchedule = () => JSON.parse(localStorage.getItem(SCHEDULED_NOTIFICATIO
 const writeSchedule = (notifications) =>
     localStorage.setItem(SCHEDULED_NOTIFICATIONS_KEY, JSON.stringify(notifications));
 
-const showBanner = ({ title, body }) => {
+const showBanner = ({ id, title, body }) => {
     const banner = createDomElement(
         'div',
-        { className: 'system-notification', role: 'status', ariaLabel: 'Notification' },
+        { id, className: 'system-notification', role: 'status', ariaLabel: 'Notification' },
         createDomElement('strong', {}, title),
         body,
     );
@@ -47,13 +47,18 @@ export const notifier = {
         }
         return readPermission();
     },
-    schedule: async (notification) =>
-        writeSchedule([
-            ...readSchedule().filter(({ id }) => id !== notification.id),
-            { ...notification, fireAt: new Date(notification.fireAt).getTime() },
-        ]),
-    cancel: async (idPrefix) =>
-        writeSchedule(readSchedule().filter(({ id }) => !id.startsWith(idPrefix))),
+    schedule: async (notification) => {
+        if (notification.fireAt > Date.now()) {
+            const others = readSchedule().filter(({ id }) => id !== notification.id);
+            writeSchedule([...others, notification]);
+        }
+    },
+    cancel: async (idPrefix) => {
+        writeSchedule(readSchedule().filter(({ id }) => !id.startsWith(idPrefix)));
+        [...document.querySelectorAll('.system-notification')]
+            .filter((banner) => banner.id.startsWith(idPrefix))
+            .forEach((banner) => banner.remove());
+    },
     openSettings: async () => {
         showSystemDialog({
             title: 'Notification settings',
