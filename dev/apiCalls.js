@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { chunk } from 'es-toolkit';
+import { MAX_CHANGES_PER_REQUEST } from '../common/rules/syncSchemas.js';
 
 /** Aged 16: the targets are 2461 kcal, 96 g protein, 365 g carbs, 68 g fat and 2100 ml. */
 export const SAMPLE_PROFILE = {
@@ -85,4 +87,29 @@ export const signUpMember = async (
         ? await api.patch('/me', { disclaimerAccepted: true, ...SAMPLE_PROFILE, ...profile })
         : await api.get('/me');
     return { api, token, email, ...account };
+};
+
+/** Uploads any number of sync changes without pulling. Rejects if the server rejects one. */
+export const pushChanges = async (api, changes) => {
+    for (const batch of chunk(changes, MAX_CHANGES_PER_REQUEST)) {
+        const { results } = await api.post('/sync', {
+            cursor: Number.MAX_SAFE_INTEGER,
+            changes: batch,
+        });
+        const rejection = results.find(({ status }) => status === 'rejected');
+        if (rejection) {
+            throw new Error(`The server rejected a change: ${JSON.stringify(rejection)}`);
+        }
+    }
+};
+
+/** Pulls every page after `cursor`. Resolves with `{ changes, cursor }`. */
+export const pullChanges = async (api, cursor = 0) => {
+    const changes = [];
+    let page = { cursor, more: true };
+    while (page.more) {
+        page = await api.post('/sync', { cursor: page.cursor, changes: [] });
+        changes.push(...page.changes);
+    }
+    return { changes, cursor: page.cursor };
 };

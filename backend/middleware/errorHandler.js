@@ -24,8 +24,7 @@ export const rejectUnknownRoute = () => {
 };
 
 // Express recognises an error handler by its four parameters.
-// eslint-disable-next-line no-unused-vars
-export const createErrorHandler = (logger) => (error, request, response, next) => {
+export const createErrorHandler = (logger) => (error, request, response, _next) => {
     const { status, message, fields, headers } = toHttpError(error);
     if (status >= 500) {
         logger.error({ err: error, route: request.route?.path }, message);
