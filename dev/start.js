@@ -37,6 +37,7 @@ const startServices = async () => {
   API      ${api.url}
   SMTP     ${settings.smtpUrl}
 
+The preview compiles on its first load, which takes a moment.
 The sample club's logins are in dev/README.md. Press Ctrl-C to stop.`);
 };
 
