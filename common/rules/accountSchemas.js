@@ -105,7 +105,8 @@ export const createAgeCheck = (currentYear) => (profile, context) => {
 export const createProfileSchema = (currentYear) =>
     z
         .object({ ...createProfileShape(currentYear), hadBirthday: booleanSchema.default(false) })
-        .superRefine(createAgeCheck(currentYear));
+        // `when` reports an age limit together with the other fields' errors, not after them.
+        .superRefine(createAgeCheck(currentYear), { when: () => true });
 
 /** The body of PATCH /me. The server applies `createAgeCheck` to the merged result. */
 export const createUserPatchSchema = (currentYear) =>
