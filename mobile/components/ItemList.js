@@ -1,0 +1,28 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { GUTTER, ROW_GAP } from '../src/theme/index.js';
+
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+const Separator = () => <View style={styles.separator} />;
+
+const getItemId = (item) => item.id;
+
+/** A FlashList with the app's gutter and row gap, for a Screen that is not scrollable. */
+const ItemList = (listProps) => (
+    <FlashList
+        keyExtractor={getItemId}
+        ItemSeparatorComponent={Separator}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        contentContainerStyle={styles.content}
+        {...listProps}
+    />
+);
+
+const styles = StyleSheet.create({
+    content: { padding: GUTTER },
+    separator: { height: ROW_GAP },
+});
+
+export default ItemList;

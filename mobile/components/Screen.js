@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, SECTION_GAP, createThemedStyles } from '../src/theme/index.js';
+import IconButton from './IconButton.js';
+import TopBar from './TopBar.js';
+
+/**
+ * The frame of every screen: top bar (with a `title`), `banner`, scrolling content and a pinned
+ * `footer`, all clear of the safe areas and the keyboard. `isTab` drops the back button and the
+ * bottom inset. With `isScrollable={false}` the children fill the screen and scroll themselves.
+ */
+const Screen = ({
+    banner,
+    footer,
+    isTab = false,
+    isScrollable = true,
+    refreshControl,
+    scrollRef,
+    contentStyle,
+    children,
+    ...topBarProps
+}) => {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const navigation = useNavigation();
+    const bottomInset = isTab ? 0 : insets.bottom;
+    const backButton = !isTab && (
+        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+    );
+    return (
+        <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+            {/* Edge-to-edge Android no longer resizes the window, so both platforms need padding. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                {topBarProps.title && <TopBar leading={backButton} {...topBarProps} />}
+                {banner}
+                {isScrollable ? (
+                    <ScrollView
+                        ref={scrollRef}
+                        keyboardShouldPersistTaps="handled"
+                        refreshControl={refreshControl}
+                        contentContainerStyle={[styles.content, contentStyle]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={styles.fill}>{children}</View>
+                )}
+                {footer && <View style={styles.footer}>{footer}</View>}
+            </KeyboardAvoidingView>
+        </View>
+    );
+};
+
+const useStyles = createThemedStyles((palette) => ({
+    screen: { flex: 1, backgroundColor: palette.page },
+    fill: { flex: 1 },
+    content: { flexGrow: 1, padding: GUTTER, paddingBottom: 24, gap: SECTION_GAP },
+    footer: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 4 },
+}));
+
+export default Screen;

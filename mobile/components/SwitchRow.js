@@ -1,0 +1,26 @@
+import { StyleSheet, Switch, View } from 'react-native';
+import { usePalette } from '../src/theme/index.js';
+import GroupedRow from './GroupedRow.js';
+
+const SwitchRow = ({ isOn, onChange, disabled, ...rowProps }) => {
+    const palette = usePalette();
+    const control = (
+        <View style={styles.control}>
+            <Switch
+                aria-label={rowProps.title}
+                value={isOn}
+                onValueChange={onChange}
+                disabled={disabled}
+                hitSlop={10}
+                trackColor={{ false: palette.outline, true: palette.accent }}
+                thumbColor={palette.switchThumb}
+                activeThumbColor={palette.switchThumb}
+            />
+        </View>
+    );
+    return <GroupedRow action={control} {...rowProps} />;
+};
+
+const styles = StyleSheet.create({ control: { paddingVertical: 10, paddingHorizontal: 2 } });
+
+export default SwitchRow;
