@@ -1,0 +1,3 @@
+export const createClub = (client, body) => client.post('/clubs', body);
+
+export const joinClub = (client, body) => client.post('/clubs/join', body);

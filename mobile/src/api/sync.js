@@ -1,0 +1,1 @@
+export const postSync = (client, body, signal) => client.post('/sync', body, { signal });

@@ -1,0 +1,19 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { accountReducer } from './account.js';
+import { logsReducer } from './logs/reducer.js';
+import { notificationSettingsReducer } from './notificationSettings.js';
+import { memberLayout } from './persistence/memberLayout.js';
+import { openPersistedStore } from './persistence/openPersistedStore.js';
+import { statusReducer } from './status.js';
+
+const memberReducer = combineReducers({
+    account: accountReducer,
+    activeSession: (state = null) => state,
+    logs: logsReducer,
+    notificationSettings: notificationSettingsReducer,
+    status: statusReducer,
+});
+
+/** One member's state. `storage` is scoped to that member. */
+export const openMemberStore = (storage) =>
+    openPersistedStore({ storage, reducer: memberReducer, layout: memberLayout });

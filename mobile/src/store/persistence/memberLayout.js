@@ -1,0 +1,52 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { replayQueue } from '../logs/merge.js';
+import { EMPTY_TABLES, findRecord } from '../logs/tables.js';
+
+export const SYNC_ROW_KEY = 'sync';
+
+// Slices that are one row each. Unsynced work outlives a sign-out; the rest does not.
+const UNSYNCED_SLICES = ['activeSession'];
+const SINGLE_ROW_SLICES = [...UNSYNCED_SLICES, 'account', 'notificationSettings'];
+
+export const isKeptOnSignOut = (key) => key.startsWith('queue/') || UNSYNCED_SLICES.includes(key);
+
+const getShardKey = (tableName, type, shardIndex) => `${tableName}/${type}/${shardIndex}`;
+
+const listShardRows = (logs, tableName) =>
+    Object.entries(logs[tableName]).flatMap(([type, shards]) =>
+        shards.map((shard, shardIndex) => [getShardKey(tableName, type, shardIndex), shard]),
+    );
+
+const readTables = (rows, tableName) =>
+    mapValues(EMPTY_TABLES, (shards, type) =>
+        shards.map((_, shardIndex) => rows.get(getShardKey(tableName, type, shardIndex))),
+    );
+
+// Records were validated when they were saved. Checking each again would slow every launch.
+const shardRowSchema = z.custom(Array.isArray, 'Expected an array of records');
+const sliceRowSchema = z.looseObject({}).nullable();
+
+export const memberLayout = {
+    // The order makes a restart between any two writes safe: a record is never stored before its
+    // queue entry, nor the cursor or a cleared active session before the records that they imply.
+    toRowGroups: (state) => [
+        listShardRows(state.logs, 'queue'),
+        listShardRows(state.logs, 'records'),
+        [[SYNC_ROW_KEY, state.logs.sync], ...SINGLE_ROW_SLICES.map((key) => [key, state[key]])],
+    ],
+
+    fromRows: (rows) => {
+        const slices = Object.fromEntries(SINGLE_ROW_SLICES.map((key) => [key, rows.get(key)]));
+        const logs = replayQueue({
+            queue: readTables(rows, 'queue'),
+            records: readTables(rows, 'records'),
+            sync: rows.get(SYNC_ROW_KEY),
+        });
+        const { activeSession } = slices;
+        const isFinished = activeSession && findRecord(logs.records, 'session', activeSession.id);
+        return { ...slices, logs, activeSession: isFinished ? null : activeSession };
+    },
+
+    validateRow: (key, value) => (key.includes('/') ? shardRowSchema : sliceRowSchema).parse(value),
+};

@@ -1,0 +1,27 @@
+import { mapKeys } from 'es-toolkit';
+
+/** A view of the key-value `storage` that holds only the keys under `prefix`. */
+export const createScopedStorage = (storage, prefix) => {
+    const addPrefix = (key) => prefix + key;
+    const removePrefix = (key) => key.slice(prefix.length);
+    let isWritable = true;
+
+    return {
+        getItem: (key) => storage.getItem(addPrefix(key)),
+        getMany: async (keys) =>
+            mapKeys(await storage.getMany(keys.map(addPrefix)), (_, key) => removePrefix(key)),
+        getAllKeys: async () =>
+            (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).map(removePrefix),
+        setItem: async (key, text) => {
+            if (isWritable) {
+                await storage.setItem(addPrefix(key), text);
+            }
+        },
+        removeItem: (key) => storage.removeItem(addPrefix(key)),
+        removeMany: (keys) => storage.removeMany(keys.map(addPrefix)),
+        /** Drops later writes, so that a late response cannot recreate cleared data. */
+        disableWrites: () => {
+            isWritable = false;
+        },
+    };
+};
