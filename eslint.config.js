@@ -72,6 +72,7 @@ export default [
             globals: {
                 __DEV__: 'readonly',
                 AbortController: 'readonly',
+                URLSearchParams: 'readonly',
                 cancelAnimationFrame: 'readonly',
                 clearInterval: 'readonly',
                 clearTimeout: 'readonly',

@@ -1,0 +1,24 @@
+export const TABS = { train: 'Train', fuel: 'Fuel', club: 'Club', learn: 'Learn', me: 'Me' };
+
+export const ROUTES = {
+    tabs: 'Tabs',
+
+    // Welcome
+    welcome: 'Welcome',
+    signIn: 'SignIn',
+    requestCode: 'RequestCode',
+    enterCode: 'EnterCode',
+    setup: 'Setup',
+
+    // Train
+
+    // Fuel
+
+    // Club
+
+    // Admin
+
+    // Learn
+
+    // Me
+};

@@ -1,0 +1,29 @@
+import { useDispatch } from 'react-redux';
+import Button from '../../../components/Button.js';
+import Notice from '../../../components/Notice.js';
+import { localSetupStepChanged } from '../../../src/store/account.js';
+import TargetsSummary from '../../shared/TargetsSummary.js';
+import SetupStepScreen from './SetupStepScreen.js';
+
+const TargetsStep = () => {
+    const dispatch = useDispatch();
+    return (
+        <SetupStepScreen
+            stepIndex={3}
+            icon="locate-outline"
+            title="Your targets"
+            message="A guide to fuelling your training. You can change them in Me."
+            footer={
+                <Button
+                    label="Start training"
+                    onPress={() => dispatch(localSetupStepChanged(null))}
+                />
+            }
+        >
+            <TargetsSummary />
+            <Notice message="These are estimates, not limits. The formula was made for adults, and a growing body often needs more." />
+        </SetupStepScreen>
+    );
+};
+
+export default TargetsStep;
