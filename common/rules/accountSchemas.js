@@ -42,15 +42,13 @@ const existingPasswordSchema = z
     .min(1, 'Enter your password.')
     .max(passwordLength.max, LONG_PASSWORD_MESSAGE);
 
-export const displayNameSchema = createTextSchema({
-    label: 'Your name',
-    ...ACCOUNT_LIMITS.displayNameLength,
-});
+/** Other members see these names in one-line rows, so line breaks become spaces. */
+const createNameSchema = (label, lengthRange) =>
+    createTextSchema({ label, ...lengthRange }).overwrite((name) => name.replace(/\s+/g, ' '));
 
-export const clubNameSchema = createTextSchema({
-    label: "The club's name",
-    ...ACCOUNT_LIMITS.clubNameLength,
-});
+export const displayNameSchema = createNameSchema('Your name', ACCOUNT_LIMITS.displayNameLength);
+
+export const clubNameSchema = createNameSchema("The club's name", ACCOUNT_LIMITS.clubNameLength);
 
 const removeSeparators = (text) => text.replace(/[\s-]/g, '');
 

@@ -29,9 +29,21 @@ export const createNumberSchema = ({ label, min, max, unit, isInteger = false })
     return schema.min(min, message).max(max, message);
 };
 
-/** An array whose length is checked before its items, so an oversize one is refused at once. */
-export const createListSchema = (itemSchema, { max, error }) =>
-    z.array(z.unknown(), 'This must be a list.').max(max, error).pipe(z.array(itemSchema));
+const dropAfterFirstInvalid = (itemSchema, items) => {
+    const invalidIndex = items.findIndex((item) => !z.validate(itemSchema, item));
+    return invalidIndex < 0 ? items : items.slice(0, invalidIndex + 1);
+};
+
+/**
+ * An array whose length is checked before its items, so an oversize one is refused at once.
+ * `abortEarly` reports only the first invalid item: nested lists can hold a million errors.
+ */
+export const createListSchema = (itemSchema, { max, error, abortEarly = false }) =>
+    z
+        .array(z.unknown(), 'This must be a list.')
+        .max(max, error)
+        .transform((items) => (abortEarly ? dropAfterFirstInvalid(itemSchema, items) : items))
+        .pipe(z.array(itemSchema));
 
 export const booleanSchema = z.boolean('Choose yes or no.');
 

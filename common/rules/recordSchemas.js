@@ -54,7 +54,11 @@ const referenceSchema = createTextSchema({ label: 'The id', ...RECORD_LIMITS.ref
 
 const createExerciseListSchema = (itemSchema) => {
     const { max } = RECORD_LIMITS.exercisesPerSession;
-    return createListSchema(itemSchema, { max, error: `You can have up to ${max} exercises.` });
+    return createListSchema(itemSchema, {
+        max,
+        error: `You can have up to ${max} exercises.`,
+        abortEarly: true,
+    });
 };
 
 export const setSchema = z
@@ -76,6 +80,7 @@ const sessionExerciseSchema = z.object({
     sets: createListSchema(setSchema, {
         max: RECORD_LIMITS.setsPerExercise.max,
         error: `An exercise can have up to ${RECORD_LIMITS.setsPerExercise.max} sets.`,
+        abortEarly: true,
     }),
 });
 
@@ -133,20 +138,23 @@ const drinkSchema = z.object({
     targetMl: createAmountSchema('The water target', 'ml', RECORD_LIMITS.targetMl),
 });
 
+const restSecondsSchema = z
+    .unknown()
+    .refine(
+        (entries) => Object.keys(entries ?? {}).length <= RECORD_LIMITS.restSecondsEntries.max,
+        `You can save up to ${RECORD_LIMITS.restSecondsEntries.max} rest times.`,
+    )
+    .pipe(
+        z.record(referenceSchema, createCountSchema('Rest in seconds', RECORD_LIMITS.restSeconds)),
+    );
+
 const preferencesSchema = z.object({
     units: z.enum(UNIT_SYSTEMS, 'Choose metric or imperial.').default(DEFAULT_PREFERENCES.units),
     bottleMl: createAmountSchema('Your bottle size', 'ml', RECORD_LIMITS.bottleMl).default(
         DEFAULT_PREFERENCES.bottleMl,
     ),
     isRestTimerOn: booleanSchema.default(DEFAULT_PREFERENCES.isRestTimerOn),
-    restSeconds: z
-        .record(referenceSchema, createCountSchema('Rest in seconds', RECORD_LIMITS.restSeconds))
-        .refine(
-            (restSeconds) =>
-                Object.keys(restSeconds).length <= RECORD_LIMITS.restSecondsEntries.max,
-            `You can save up to ${RECORD_LIMITS.restSecondsEntries.max} rest times.`,
-        )
-        .default(DEFAULT_PREFERENCES.restSeconds),
+    restSeconds: restSecondsSchema.default(DEFAULT_PREFERENCES.restSeconds),
 });
 
 /** The schema of each record type's `data`. */

@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import {
     codeSchema,
     createProfileSchema,
+    displayNameSchema,
     inviteCodeSchema,
     isProfileComplete,
     passwordSchema,
@@ -69,6 +70,12 @@ describe('isProfileComplete', () => {
     it('needs every field of the formula', () => {
         assert.equal(isProfileComplete(PROFILE), true);
         assert.equal(isProfileComplete({ ...PROFILE, sex: null }), false);
+    });
+});
+
+describe('displayNameSchema', () => {
+    it('puts a name on one line, with single spaces', () => {
+        assert.equal(displayNameSchema.parse(' Zoë \n\n Okafor '), 'Zoë Okafor');
     });
 });
 

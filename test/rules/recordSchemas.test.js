@@ -63,6 +63,14 @@ describe('recordSchemas', () => {
         ]);
     });
 
+    it('reports only the first of 3,600 invalid sets', () => {
+        const exercises = Array(60).fill({ exerciseId: 'squat', sets: Array(60).fill(null) });
+        assert.deepEqual(
+            getErrorPaths(recordSchemas.session, createSessionChange({ exercises }).data),
+            ['exercises.0.sets.0'],
+        );
+    });
+
     it('allows no session too large for one request', () => {
         const { change } = validateChange(
             createSizedSession(60, 60, '\u0001'.repeat(RECORD_LIMITS.noteLength.max)),
