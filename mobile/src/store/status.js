@@ -47,3 +47,6 @@ export const statusReducer = statusSlice.reducer;
 
 export const selectIsOffline = (state) => state.status.isOffline;
 export const selectHasWriteError = (state) => state.status.hasWriteError;
+export const selectIsSyncing = (state) => state.status.isSyncing;
+export const selectSyncErrorMessage = (state) => state.status.syncErrorMessage;
+export const selectPulledChangeCount = (state) => state.status.pulledChangeCount;
