@@ -68,6 +68,8 @@ import { isNil } from 'es-toolkit';
  *     Removes earlier files, then writes `chunks` as UTF-8. Resolves to an opaque handle for
  *     `shareFile`. On failure it rejects and leaves no file.
  * @property {(file: object, options: { mimeType: string }) => Promise<'shared' | 'cancelled'>} shareFile
+ *     Android also reports 'cancelled' when the chosen app returns no result, and that app may
+ *     read the file later, so do not call `removeFiles` as soon as this resolves.
  * @property {() => Promise<void>} removeFiles
  */
 

@@ -6,9 +6,11 @@ jest.mock(
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Warnings that one library triggers in another on every mount. All others are still printed.
+// Warnings that one library triggers in another. All others are still printed.
 const IGNORED_WARNINGS = [
     'InteractionManager has been deprecated', // @react-navigation/stack
+    "Deep imports from the 'react-native' package", // react-native-webview
+    'DateTimePicker: `onChange` is deprecated', // react-native-modal-datetime-picker
     '[Reanimated] Dependencies should only be used on the web', // react-native-sortables
     '[Reanimated] animatedRef is not initialized', // react-native-sortables in a mocked ScrollView
 ];

@@ -1,0 +1,5 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export const clipboard = {
+    copyText: async (text) => Clipboard.setString(text),
+};
