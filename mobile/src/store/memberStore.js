@@ -5,10 +5,11 @@ import { notificationSettingsReducer } from './notificationSettings.js';
 import { memberLayout } from './persistence/memberLayout.js';
 import { openPersistedStore } from './persistence/openPersistedStore.js';
 import { statusReducer } from './status.js';
+import { draftReducer } from './training/draftSlice.js';
 
 const memberReducer = combineReducers({
     account: accountReducer,
-    activeSession: (state = null) => state,
+    activeSession: draftReducer,
     logs: logsReducer,
     notificationSettings: notificationSettingsReducer,
     status: statusReducer,
