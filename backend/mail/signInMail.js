@@ -2,8 +2,8 @@ import { escape } from 'es-toolkit';
 import { CODE_LIFETIME_MINUTES } from '../security/expiry.js';
 
 const SAFETY_NOTE =
-    `They work once, for ${CODE_LIFETIME_MINUTES} minutes. Don't share them with anyone, ` +
-    "not even a club admin. If you didn't ask for this email, you can ignore it.";
+    `You can use this email once, within ${CODE_LIFETIME_MINUTES} minutes. Don't share it with ` +
+    "anyone, not even a club admin. If you didn't ask for it, you can ignore it.";
 
 const renderText = (shortCode, link) => `Your Chalkbell code is ${shortCode}
 
