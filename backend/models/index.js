@@ -1,5 +1,6 @@
 import { createClubModel } from './clubs.js';
 import { createEpochModel } from './epoch.js';
+import { createMemberModel } from './members.js';
 import { createRateLimitModel } from './rateLimits.js';
 import { createRecordModel } from './records.js';
 import { createSignInCodeModel } from './signInCodes.js';
@@ -9,6 +10,7 @@ import { createUserModel } from './users.js';
 export const createModels = (database) => ({
     clubs: createClubModel(database),
     epoch: createEpochModel(database),
+    members: createMemberModel(database),
     rateLimits: createRateLimitModel(database),
     records: createRecordModel(database),
     signInCodes: createSignInCodeModel(database),

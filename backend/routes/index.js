@@ -3,6 +3,7 @@ import { registerAccountRoutes } from './accountRoutes.js';
 import { registerClubRoutes } from './clubRoutes.js';
 import { registerCredentialRoutes } from './credentialRoutes.js';
 import { registerHealthRoutes } from './healthRoutes.js';
+import { registerMemberRoutes } from './memberRoutes.js';
 import { registerSyncRoutes } from './syncRoutes.js';
 
 /** `context` is `{ models, mailer, settings, clock, guards, rateLimits }`. */
@@ -12,5 +13,6 @@ export const registerRoutes = (router, context) => {
     registerClubRoutes(router, context);
     registerCredentialRoutes(router, context);
     registerHealthRoutes(router, context);
+    registerMemberRoutes(router, context);
     registerSyncRoutes(router, context);
 };

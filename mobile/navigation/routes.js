@@ -17,6 +17,7 @@ export const ROUTES = {
     // Club
 
     // Admin
+    adminTools: 'AdminTools',
 
     // Learn
 

@@ -1,5 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import Screen from '../../components/Screen.js';
+import Segments from '../../components/Segments.js';
+import { selectClub, selectIsAdmin } from '../../src/store/account.js';
+import { GUTTER } from '../../src/theme/index.js';
+import NoClubScreen from '../shared/NoClubScreen.js';
+import OfflineBanner from '../shared/OfflineBanner.js';
+import AdminToolsButton from './AdminToolsButton.js';
+import FeedPane from './feed/FeedPane.js';
 
-const ClubScreen = () => <Screen title="Club" isTab />;
+const SEGMENTS = [
+    // A pane fills the space under the segments and scrolls itself.
+    { value: 'feed', label: 'Feed', Pane: FeedPane },
+];
+
+/** The open segment is the route's `segment` param, so a pane can switch with `setParams`. */
+const ClubScreen = ({ navigation, route }) => {
+    const club = useSelector(selectClub);
+    const isAdmin = useSelector(selectIsAdmin);
+    if (!club) {
+        return (
+            <NoClubScreen
+                title="Club"
+                icon="people-outline"
+                message="Join one to see its news, challenges and calendar. Your own logs are safe either way."
+            />
+        );
+    }
+
+    const segment = SEGMENTS.find(({ value }) => value === route.params?.segment) ?? SEGMENTS[0];
+    return (
+        <Screen
+            title="Club"
+            isTab
+            isScrollable={false}
+            trailing={isAdmin && <AdminToolsButton />}
+            banner={<OfflineBanner />}
+        >
+            <View style={styles.segments}>
+                <Segments
+                    label="Club sections"
+                    options={SEGMENTS}
+                    value={segment.value}
+                    onChange={(value) => navigation.setParams({ segment: value })}
+                />
+            </View>
+            <segment.Pane key={club.id} />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({ segments: { paddingHorizontal: GUTTER, paddingTop: GUTTER } });
 
 export default ClubScreen;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createClubModel } from './clubs.js';
 import { createEpochModel } from './epoch.js';
+import { createMemberModel } from './members.js';
 import { createRecordModel } from './records.js';
 import { createSignInCodeModel } from './signInCodes.js';
 import { createTokenModel } from './tokens.js';
@@ -11,7 +12,11 @@ import { createUserModel } from './users.js';
 export const createTables = () => ({
     clubs: [],
     epoch: randomUUID(),
+    comments: [],
+    posts: [],
+    reactions: [],
     records: [],
+    reports: [],
     signInCodes: [],
     tokens: [],
     users: [],
@@ -22,6 +27,7 @@ export const createMemoryModels = (tables) => ({
     clubs: createClubModel(tables),
     epoch: createEpochModel(tables),
     rateLimits: { createLimiter: (options) => new RateLimiterMemory(options) },
+    members: createMemberModel(tables),
     records: createRecordModel(tables),
     signInCodes: createSignInCodeModel(tables),
     tokens: createTokenModel(tables),
