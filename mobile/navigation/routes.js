@@ -22,4 +22,10 @@ export const ROUTES = {
     // Learn
 
     // Me
+    editProfile: 'EditProfile',
+    targets: 'Targets',
+    editTargets: 'EditTargets',
+    changePassword: 'ChangePassword',
+    privacy: 'Privacy',
+    credits: 'Credits',
 };

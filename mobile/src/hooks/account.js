@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { fetchAccount, patchAccount } from '../api/me.js';
+import { fetchAccount, patchAccount, putPassword, putTargets } from '../api/me.js';
 import { useMemberRuntime } from '../context/RuntimeContext.js';
 import { ACCOUNT_QUERY_KEY } from '../runtime/memberRuntime.js';
 import { accountReceived } from '../store/account.js';
@@ -33,15 +33,27 @@ export const useRefreshAccount = () => {
     };
 };
 
-/** A mutation that sends fields to PATCH /me. */
-export const useAccountPatch = () => {
+/** `sendRequest(apiClient, body)` resolves with the parts of the account that it changed. */
+const useAccountMutation = (sendRequest) => {
     const { apiClient, queryClient, store } = useMemberRuntime();
     return useMutation({
-        mutationFn: (fields) => patchAccount(apiClient, fields),
-        onSuccess: async (account) => {
+        mutationFn: (body) => sendRequest(apiClient, body),
+        onSuccess: async (changedParts) => {
             // A refresh that started earlier would put the old values back.
             await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
-            store.dispatch(accountReceived(account));
+            store.dispatch(accountReceived({ ...store.getState().account, ...changedParts }));
         },
     });
+};
+
+/** A mutation that sends fields to PATCH /me. */
+export const useAccountPatch = () => useAccountMutation(patchAccount);
+
+export const useTargetsChange = () =>
+    useAccountMutation(async (apiClient, body) => ({ targets: await putTargets(apiClient, body) }));
+
+export const usePasswordChange = () => {
+    const { apiClient } = useMemberRuntime();
+    // Without `gcTime`, the mutation cache would keep both passwords in memory.
+    return useMutation({ mutationFn: (passwords) => putPassword(apiClient, passwords), gcTime: 0 });
 };
