@@ -1,5 +1,8 @@
+import { createChallengeModel } from './challenges.js';
 import { createClubModel } from './clubs.js';
 import { createEpochModel } from './epoch.js';
+import { createEventModel } from './events.js';
+import { createLeaderboardModel } from './leaderboard.js';
 import { createMemberModel } from './members.js';
 import { createRateLimitModel } from './rateLimits.js';
 import { createRecordModel } from './records.js';
@@ -8,8 +11,11 @@ import { createTokenModel } from './tokens.js';
 import { createUserModel } from './users.js';
 
 export const createModels = (database) => ({
+    challenges: createChallengeModel(database),
     clubs: createClubModel(database),
     epoch: createEpochModel(database),
+    events: createEventModel(database),
+    leaderboard: createLeaderboardModel(database),
     members: createMemberModel(database),
     rateLimits: createRateLimitModel(database),
     records: createRecordModel(database),

@@ -1,8 +1,11 @@
 import { parseIdParameter } from '../middleware/idParameter.js';
 import { registerAccountRoutes } from './accountRoutes.js';
+import { registerChallengeRoutes } from './challengeRoutes.js';
 import { registerClubRoutes } from './clubRoutes.js';
 import { registerCredentialRoutes } from './credentialRoutes.js';
+import { registerEventRoutes } from './eventRoutes.js';
 import { registerHealthRoutes } from './healthRoutes.js';
+import { registerLeaderboardRoutes } from './leaderboardRoutes.js';
 import { registerMemberRoutes } from './memberRoutes.js';
 import { registerSyncRoutes } from './syncRoutes.js';
 
@@ -10,9 +13,12 @@ import { registerSyncRoutes } from './syncRoutes.js';
 export const registerRoutes = (router, context) => {
     router.param('id', parseIdParameter);
     registerAccountRoutes(router, context);
+    registerChallengeRoutes(router, context);
     registerClubRoutes(router, context);
     registerCredentialRoutes(router, context);
+    registerEventRoutes(router, context);
     registerHealthRoutes(router, context);
+    registerLeaderboardRoutes(router, context);
     registerMemberRoutes(router, context);
     registerSyncRoutes(router, context);
 };

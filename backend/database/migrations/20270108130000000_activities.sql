@@ -9,7 +9,8 @@ CREATE TABLE events (
     series_index integer NOT NULL,
     is_repeating boolean NOT NULL,
     title text NOT NULL,
-    starts_at timestamptz NOT NULL,
+    -- Milliseconds, the precision of a paging cursor.
+    starts_at timestamptz(3) NOT NULL,
     location text NOT NULL,
     notes text NOT NULL,
     UNIQUE (club_id, series_id, series_index)

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { createChallengeModel } from './challenges.js';
 import { createClubModel } from './clubs.js';
 import { createEpochModel } from './epoch.js';
+import { createEventModel } from './events.js';
+import { createLeaderboardModel } from './leaderboard.js';
 import { createMemberModel } from './members.js';
 import { createRecordModel } from './records.js';
 import { createSignInCodeModel } from './signInCodes.js';
@@ -10,9 +13,12 @@ import { createUserModel } from './users.js';
 
 /** Each table is an array of rows with camelCase fields. */
 export const createTables = () => ({
+    challengeEntries: [],
+    challenges: [],
     clubs: [],
     epoch: randomUUID(),
     comments: [],
+    events: [],
     posts: [],
     reactions: [],
     records: [],
@@ -24,9 +30,12 @@ export const createTables = () => ({
 
 /** In-memory versions of the methods of backend/models that requests use. */
 export const createMemoryModels = (tables) => ({
+    challenges: createChallengeModel(tables),
     clubs: createClubModel(tables),
     epoch: createEpochModel(tables),
     rateLimits: { createLimiter: (options) => new RateLimiterMemory(options) },
+    events: createEventModel(tables),
+    leaderboard: createLeaderboardModel(tables),
     members: createMemberModel(tables),
     records: createRecordModel(tables),
     signInCodes: createSignInCodeModel(tables),
