@@ -2,8 +2,10 @@ import { EXERCISES } from '../../common/catalog/exercises.js';
 import { FOODS } from '../../common/catalog/foods.js';
 import { findExercises, findFoods } from '../../common/catalog/search.js';
 import { createProfileSchema } from '../../common/rules/accountSchemas.js';
+import { getWeekStart } from '../../common/rules/days.js';
 import { emailSchema, toFieldErrors } from '../../common/rules/fieldSchemas.js';
 import { computeTargets } from '../../common/rules/targets.js';
+import { renderChartSvg } from '../../mobile/src/utils/chartRenderer.js';
 
 const YEAR = 2026;
 const PROFILE = {
@@ -13,6 +15,11 @@ const PROFILE = {
     sex: 'male',
     activity: 3,
     goal: 'maintain',
+};
+const CHART_OPTION = {
+    xAxis: { data: ['Mon', 'Tue'] },
+    yAxis: {},
+    series: [{ type: 'bar', data: [1500, 2250], markLine: { data: [{ yAxis: 2100 }] } }],
 };
 
 /**
@@ -27,4 +34,6 @@ export const BUNDLE_CASES = {
     'schema transform': () => emailSchema.parse(' Sam@Example.ORG '),
     'schema errors': () =>
         toFieldErrors(createProfileSchema(YEAR).safeParse({ ...PROFILE, goal: 'lose' }).error),
+    'week start': () => getWeekStart('2026-03-01'),
+    chart: () => renderChartSvg(CHART_OPTION, { width: 320, height: 180 }),
 };
