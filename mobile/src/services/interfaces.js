@@ -24,7 +24,8 @@ import { isNil } from 'es-toolkit';
  */
 
 /**
- * A subset of AsyncStorage 3. Android cannot read back a value larger than about 2 MB.
+ * A subset of AsyncStorage 3. Android cannot read back a value larger than about 2 MB, and before
+ * Android 12 its SQLite accepts at most 999 keys in one call.
  *
  * @typedef {object} Storage
  * @property {(key: string) => Promise<string | null>} getItem
