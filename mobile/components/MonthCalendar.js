@@ -8,6 +8,7 @@ import {
     listDays,
     listMonthDays,
 } from '../../common/rules/days.js';
+import { TOUCH_TARGET } from '../src/theme/index.js';
 import { formatMonth } from '../src/utils/dateFormat.js';
 import AppText from './AppText.js';
 import CalendarDay from './CalendarDay.js';
@@ -15,6 +16,7 @@ import IconButton from './IconButton.js';
 import Row from './Row.js';
 
 export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const MAX_WEEK_COUNT = 6;
 
 /** Rows of seven cells, Monday first. A cell outside the month is null. */
 const listWeekRows = (monthStart) => {
@@ -28,7 +30,10 @@ const listWeekRows = (monthStart) => {
     return chunk(cells, DAYS_PER_WEEK);
 };
 
-/** `getMarkLabel(day)` returns what a day's dot means, such as "2 events", or nothing. */
+/**
+ * `getMarkLabel(day)` returns what a day's dot means, such as "2 events", or nothing.
+ * `hasFixedHeight` keeps the arrows still in a bottom sheet, whatever the number of weeks.
+ */
 const MonthCalendar = ({
     monthStart,
     onMonthChange,
@@ -38,6 +43,7 @@ const MonthCalendar = ({
     maxDay,
     getMarkLabel,
     markTone = 'accent',
+    hasFixedHeight = false,
 }) => {
     const isAfterMaxDay = (day) => maxDay !== undefined && day > maxDay;
     const renderCell = (day, index) =>
@@ -89,17 +95,20 @@ const MonthCalendar = ({
                     </AppText>
                 ))}
             </Row>
-            {listWeekRows(monthStart).map((cells, weekIndex) => (
-                <Row key={weekIndex} gap={0}>
-                    {cells.map(renderCell)}
-                </Row>
-            ))}
+            <View style={hasFixedHeight && styles.fixedGrid}>
+                {listWeekRows(monthStart).map((cells, weekIndex) => (
+                    <Row key={weekIndex} gap={0}>
+                        {cells.map(renderCell)}
+                    </Row>
+                ))}
+            </View>
         </View>
     );
 };
 
 const styles = StyleSheet.create({
     cell: { flex: 1 },
+    fixedGrid: { height: MAX_WEEK_COUNT * TOUCH_TARGET },
     weekdays: { marginTop: 4, marginBottom: 8 },
 });
 

@@ -1,5 +1,8 @@
+import { useWaterReminders } from '../src/hooks/useWaterReminders.js';
+
 /** Runs the hooks that must work whichever screen is open. */
 const BackgroundTasks = () => {
+    useWaterReminders();
     return null;
 };
 

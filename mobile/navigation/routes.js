@@ -13,6 +13,8 @@ export const ROUTES = {
     // Train
 
     // Fuel
+    trends: 'Trends',
+    water: 'Water',
 
     // Club
 

@@ -1,1 +1,8 @@
-export const FUEL_SCREENS = [];
+import { ROUTES } from '../../navigation/routes.js';
+import TrendsScreen from './TrendsScreen.js';
+import WaterScreen from './water/WaterScreen.js';
+
+export const FUEL_SCREENS = [
+    { name: ROUTES.trends, component: TrendsScreen },
+    { name: ROUTES.water, component: WaterScreen },
+];

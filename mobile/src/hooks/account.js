@@ -3,6 +3,7 @@ import { fetchAccount, patchAccount, putPassword, putTargets } from '../api/me.j
 import { useMemberRuntime } from '../context/RuntimeContext.js';
 import { ACCOUNT_QUERY_KEY } from '../runtime/memberRuntime.js';
 import { accountReceived } from '../store/account.js';
+import { applyTargetToToday } from '../store/water/actions.js';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
@@ -42,6 +43,9 @@ const useAccountMutation = (sendRequest) => {
             // A refresh that started earlier would put the old values back.
             await queryClient.cancelQueries({ queryKey: ACCOUNT_QUERY_KEY });
             store.dispatch(accountReceived({ ...store.getState().account, ...changedParts }));
+            if (changedParts.targets) {
+                store.dispatch(applyTargetToToday());
+            }
         },
     });
 };
