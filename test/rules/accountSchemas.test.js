@@ -9,17 +9,11 @@ import {
     passwordSchema,
 } from '../../common/rules/accountSchemas.js';
 import { getAge, isAdult, needsBirthdayAnswer } from '../../common/rules/age.js';
+import { SAMPLE_PROFILE } from '../../dev/apiCalls.js';
 import { getErrorPaths } from '../support/schemaErrors.js';
 
 const YEAR = 2027;
-const PROFILE = {
-    birthYear: 2011,
-    heightCm: 170,
-    weightKg: 60,
-    sex: 'male',
-    activity: 3,
-    goal: 'maintain',
-};
+const PROFILE = { ...SAMPLE_PROFILE, birthYear: YEAR - 16 };
 
 describe('age', () => {
     it('needs the birthday answer only in the years of turning 11 and 18', () => {

@@ -8,17 +8,11 @@ import {
     createTargetsSchema,
     getTargetRanges,
 } from '../../common/rules/targets.js';
+import { SAMPLE_PROFILE } from '../../dev/apiCalls.js';
 import { getErrorPaths } from '../support/schemaErrors.js';
 
 const YEAR = 2027;
-const TEENAGER = {
-    birthYear: 2011,
-    heightCm: 170,
-    weightKg: 60,
-    sex: 'male',
-    activity: 3,
-    goal: 'maintain',
-};
+const TEENAGER = { ...SAMPLE_PROFILE, birthYear: YEAR - 16 };
 const ADULT = {
     birthYear: 2007,
     heightCm: 164,

@@ -107,3 +107,17 @@ export const createMutationArbitrary = (samples) =>
                 .tuple(fc.constantFrom('after', ...listPaths(sample)), valueArbitrary)
                 .map(([path, value]) => set(cloneDeep(sample), path, value)),
         );
+
+const toUnstorableValue = (value) => {
+    if (typeof value === 'number') {
+        return Number.MAX_SAFE_INTEGER;
+    }
+    const text = String(value);
+    return /^\d{4}-/.test(text) ? text.replace(/^\d{4}/, '0000') : `${text}\0`;
+};
+
+/** A copy of `sample` per leaf, with a value of that leaf's type that PostgreSQL would refuse. */
+export const listUnstorableVariants = (sample) =>
+    Object.entries(flattenObject(sample)).map(([path, value]) =>
+        set(cloneDeep(sample), path, toUnstorableValue(value)),
+    );

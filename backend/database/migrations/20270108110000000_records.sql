@@ -42,9 +42,9 @@ BEGIN
            changed_day,
            count(*) FILTER (WHERE type = 'session'),
            coalesce(sum(done_set_count), 0),
-           -- A day's target is that of its newest drink.
+           -- The rule of summarizeWaterDay: a day's target is that of its newest drink.
            coalesce(
-               sum((data ->> 'ml')::numeric) FILTER (WHERE type = 'drink') >= (
+               round(sum((data ->> 'ml')::numeric) FILTER (WHERE type = 'drink'), 6) >= (
                    array_agg((data ->> 'targetMl')::numeric
                              ORDER BY (data ->> 'loggedAt')::timestamptz DESC, id DESC)
                    FILTER (WHERE type = 'drink')
