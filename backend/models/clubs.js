@@ -1,3 +1,6 @@
+import { insertBuiltInLessons } from './lessons.js';
+import { insertBuiltInPicks } from './picks.js';
+
 export const CLUB_COLUMNS = 'id, name, invite_code AS "inviteCode", created_by AS "createdBy"';
 
 export const createClubModel = (database) => ({
@@ -23,6 +26,8 @@ export const createClubModel = (database) => ({
                 "UPDATE users SET club_id = $2, role = 'admin', joined_club_at = $3 WHERE id = $1",
                 [userId, club.id, now],
             );
+            await insertBuiltInLessons(transaction, club.id);
+            await insertBuiltInPicks(transaction, club.id);
             return club;
         }),
 

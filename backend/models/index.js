@@ -4,6 +4,8 @@ import { createEpochModel } from './epoch.js';
 import { createEventModel } from './events.js';
 import { createLeaderboardModel } from './leaderboard.js';
 import { createMemberModel } from './members.js';
+import { createLessonModel } from './lessons.js';
+import { createPickModel } from './picks.js';
 import { createRateLimitModel } from './rateLimits.js';
 import { createRecordModel } from './records.js';
 import { createSignInCodeModel } from './signInCodes.js';
@@ -17,6 +19,8 @@ export const createModels = (database) => ({
     events: createEventModel(database),
     leaderboard: createLeaderboardModel(database),
     members: createMemberModel(database),
+    lessons: createLessonModel(database),
+    picks: createPickModel(database),
     rateLimits: createRateLimitModel(database),
     records: createRecordModel(database),
     signInCodes: createSignInCodeModel(database),

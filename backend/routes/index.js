@@ -7,6 +7,7 @@ import { registerEventRoutes } from './eventRoutes.js';
 import { registerHealthRoutes } from './healthRoutes.js';
 import { registerLeaderboardRoutes } from './leaderboardRoutes.js';
 import { registerMemberRoutes } from './memberRoutes.js';
+import { registerLearningRoutes } from './learningRoutes.js';
 import { registerSyncRoutes } from './syncRoutes.js';
 
 /** `context` is `{ models, mailer, settings, clock, guards, rateLimits }`. */
@@ -19,6 +20,7 @@ export const registerRoutes = (router, context) => {
     registerEventRoutes(router, context);
     registerHealthRoutes(router, context);
     registerLeaderboardRoutes(router, context);
+    registerLearningRoutes(router, context);
     registerMemberRoutes(router, context);
     registerSyncRoutes(router, context);
 };

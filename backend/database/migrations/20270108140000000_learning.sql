@@ -9,20 +9,20 @@ CREATE TABLE lessons (
     topic text NOT NULL,
     body text NOT NULL,
     quiz jsonb NOT NULL,
-    -- Raised by every change to quiz.
-    quiz_version integer NOT NULL DEFAULT 1,
     published boolean NOT NULL,
+    -- Incremented by every save.
+    revision integer NOT NULL DEFAULT 1,
     PRIMARY KEY (club_id, id)
 );
 
--- Every quiz version that members could see. An attempt made offline is marked against its own.
+-- The quiz of every published revision, so that a late attempt is marked against the one it saw.
 CREATE TABLE published_quizzes (
     club_id uuid NOT NULL,
     lesson_id uuid NOT NULL,
-    quiz_version integer NOT NULL,
+    revision integer NOT NULL,
     lesson_title text NOT NULL,
     quiz jsonb NOT NULL,
-    PRIMARY KEY (club_id, lesson_id, quiz_version),
+    PRIMARY KEY (club_id, lesson_id, revision),
     FOREIGN KEY (club_id, lesson_id) REFERENCES lessons ON DELETE CASCADE
 );
 
@@ -47,5 +47,6 @@ CREATE TABLE picks (
     summary text NOT NULL,
     paper_url text NOT NULL CHECK (paper_url LIKE 'https://%'),
     published boolean NOT NULL,
+    revision integer NOT NULL DEFAULT 1,
     PRIMARY KEY (club_id, id)
 );

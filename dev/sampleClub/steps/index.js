@@ -1,8 +1,10 @@
 import { seedAccounts } from './accounts.js';
 import { seedClub } from './club.js';
+import { seedLearning } from './learning.js';
 
 /** Steps run in this order. The database records each key, so a renamed step runs again. */
 export const SAMPLE_STEPS = {
     accounts: seedAccounts,
     club: seedClub,
+    learning: seedLearning,
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { insertBuiltInContent } from './learning.js';
 import { findUserRow } from './users.js';
 
 export const createClubModel = (tables) => ({
@@ -11,6 +12,7 @@ export const createClubModel = (tables) => ({
         }
         const club = { id: randomUUID(), name, inviteCode, createdBy: userId };
         tables.clubs.push(club);
+        insertBuiltInContent(tables, club.id);
         Object.assign(user, { clubId: club.id, role: 'admin', joinedClubAt: now });
         return club;
     },

@@ -6,6 +6,7 @@ import { createEpochModel } from './epoch.js';
 import { createEventModel } from './events.js';
 import { createLeaderboardModel } from './leaderboard.js';
 import { createMemberModel } from './members.js';
+import { createLessonModel, createPickModel } from './learning.js';
 import { createRecordModel } from './records.js';
 import { createSignInCodeModel } from './signInCodes.js';
 import { createTokenModel } from './tokens.js';
@@ -21,6 +22,10 @@ export const createTables = () => ({
     events: [],
     posts: [],
     reactions: [],
+    lessonProgress: [],
+    lessons: [],
+    picks: [],
+    publishedQuizzes: [],
     records: [],
     reports: [],
     signInCodes: [],
@@ -33,6 +38,8 @@ export const createMemoryModels = (tables) => ({
     challenges: createChallengeModel(tables),
     clubs: createClubModel(tables),
     epoch: createEpochModel(tables),
+    lessons: createLessonModel(tables),
+    picks: createPickModel(tables),
     rateLimits: { createLimiter: (options) => new RateLimiterMemory(options) },
     events: createEventModel(tables),
     leaderboard: createLeaderboardModel(tables),
