@@ -4,10 +4,12 @@ import { registerChallengeRoutes } from './challengeRoutes.js';
 import { registerClubRoutes } from './clubRoutes.js';
 import { registerCredentialRoutes } from './credentialRoutes.js';
 import { registerEventRoutes } from './eventRoutes.js';
+import { registerFeedRoutes } from './feedRoutes.js';
 import { registerHealthRoutes } from './healthRoutes.js';
 import { registerLeaderboardRoutes } from './leaderboardRoutes.js';
 import { registerMemberRoutes } from './memberRoutes.js';
 import { registerLearningRoutes } from './learningRoutes.js';
+import { registerReportRoutes } from './reportRoutes.js';
 import { registerSyncRoutes } from './syncRoutes.js';
 
 /** `context` is `{ models, mailer, settings, clock, guards, rateLimits }`. */
@@ -18,9 +20,11 @@ export const registerRoutes = (router, context) => {
     registerClubRoutes(router, context);
     registerCredentialRoutes(router, context);
     registerEventRoutes(router, context);
+    registerFeedRoutes(router, context);
     registerHealthRoutes(router, context);
     registerLeaderboardRoutes(router, context);
     registerLearningRoutes(router, context);
     registerMemberRoutes(router, context);
+    registerReportRoutes(router, context);
     registerSyncRoutes(router, context);
 };

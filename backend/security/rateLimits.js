@@ -37,6 +37,11 @@ const RATE_LIMITS = {
         duration: MINUTE_SECONDS,
         message: "You're posting very quickly.",
     },
+    reports: {
+        points: 60,
+        duration: HOUR_SECONDS,
+        message: "You've sent a lot of reports. If something is wrong, please tell a teacher.",
+    },
 };
 
 const describeDelay = (seconds) => {

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { ADULT_AGE, MAXIMUM_AGE, MINIMUM_AGE, getAge, isAdult } from './age.js';
+import { FORMER_ADMIN_NAME } from './feed.js';
 import {
     booleanSchema,
     createNumberSchema,
     createTextSchema,
     emailSchema,
+    hasVisibleText,
     isStorableText,
 } from './fieldSchemas.js';
+import { normalizeName } from './membership.js';
 
 export const SEXES = ['male', 'female'];
 export const GOALS = ['maintain', 'gain', 'lose'];
@@ -46,7 +49,19 @@ const existingPasswordSchema = z
 const createNameSchema = (label, lengthRange) =>
     createTextSchema({ label, ...lengthRange }).overwrite((name) => name.replace(/\s+/g, ' '));
 
-export const displayNameSchema = createNameSchema('Your name', ACCOUNT_LIMITS.displayNameLength);
+// A direction override would let a name reverse the text around it.
+const DIRECTION_CONTROL = /[\u202A-\u202E\u2066-\u2069]/;
+
+export const displayNameSchema = createNameSchema('Your name', ACCOUNT_LIMITS.displayNameLength)
+    .refine(hasVisibleText, "Your name can't be empty.")
+    .refine(
+        (name) => !DIRECTION_CONTROL.test(name),
+        "Your name has a character that we can't show.",
+    )
+    .refine(
+        (name) => normalizeName(name) !== normalizeName(FORMER_ADMIN_NAME),
+        'Use a name that your club knows you by.',
+    );
 
 export const clubNameSchema = createNameSchema("The club's name", ACCOUNT_LIMITS.clubNameLength);
 

@@ -7,7 +7,12 @@ const SUPPORTED_OFFSET = /(Z|[+-](0\d|1[0-4]):\d\d)$/;
 const MAX_TIMESTAMP_LENGTH = 35;
 const MAX_EMAIL_LENGTH = 254;
 
+export const INVISIBLE_CHARACTERS = /[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
 export const isStorableText = (text) => !NUL_OR_LONE_SURROGATE.test(text);
+
+/** False for text made only of spaces, controls, zero-width characters and blank fillers. */
+export const hasVisibleText = (text) => text.replace(INVISIBLE_CHARACTERS, '') !== '';
 
 /** Trimmed text of `min` to `max` characters. `label` starts each message, as in "Name". */
 export const createTextSchema = ({ label, min = 1, max }) =>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { filterMembersByName } from '../../../common/rules/membership.js';
 import AppText from '../../components/AppText.js';
 import Avatar from '../../components/Avatar.js';
 import Column from '../../components/Column.js';
@@ -9,7 +10,6 @@ import RowGroup from '../../components/RowGroup.js';
 import SearchField from '../../components/SearchField.js';
 import { useMembersQuery } from '../../src/hooks/members.js';
 import { selectUser } from '../../src/store/account.js';
-import { filterMembersByName } from '../../src/utils/memberSearch.js';
 import { formatNumber } from '../../src/utils/numberFormat.js';
 
 const MAX_ROW_COUNT = 5;

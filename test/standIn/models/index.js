@@ -2,12 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createChallengeModel } from './challenges.js';
 import { createClubModel } from './clubs.js';
+import { createCommentModel } from './comments.js';
 import { createEpochModel } from './epoch.js';
 import { createEventModel } from './events.js';
 import { createLeaderboardModel } from './leaderboard.js';
 import { createMemberModel } from './members.js';
 import { createLessonModel, createPickModel } from './learning.js';
+import { createPostModel } from './posts.js';
 import { createRecordModel } from './records.js';
+import { createReportModel } from './reports.js';
 import { createSignInCodeModel } from './signInCodes.js';
 import { createTokenModel } from './tokens.js';
 import { createUserModel } from './users.js';
@@ -37,6 +40,7 @@ export const createTables = () => ({
 export const createMemoryModels = (tables) => ({
     challenges: createChallengeModel(tables),
     clubs: createClubModel(tables),
+    comments: createCommentModel(tables),
     epoch: createEpochModel(tables),
     lessons: createLessonModel(tables),
     picks: createPickModel(tables),
@@ -44,7 +48,9 @@ export const createMemoryModels = (tables) => ({
     events: createEventModel(tables),
     leaderboard: createLeaderboardModel(tables),
     members: createMemberModel(tables),
+    posts: createPostModel(tables),
     records: createRecordModel(tables),
+    reports: createReportModel(tables),
     signInCodes: createSignInCodeModel(tables),
     tokens: createTokenModel(tables),
     users: createUserModel(tables),
