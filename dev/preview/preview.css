@@ -140,3 +140,8 @@ body:has(.phone-frame) {
         padding: 12px;
     }
 }
+
+/* A multiline field grows with its text on a phone. */
+textarea {
+    field-sizing: content;
+}

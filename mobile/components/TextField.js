@@ -36,6 +36,7 @@ const TextField = ({
     onChange,
     onBlur,
     style,
+    inputStyle,
     ...inputProps
 }) => {
     const styles = useStyles();
@@ -58,7 +59,11 @@ const TextField = ({
                     placeholderTextColor={palette.faint}
                     keyboardAppearance={palette.scheme}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    style={[styles.input, inputProps.multiline && styles.multilineInput]}
+                    style={[
+                        styles.input,
+                        inputProps.multiline && styles.multilineInput,
+                        inputStyle,
+                    ]}
                     {...inputProps}
                 />
                 {unitLabel && <AppText tone="soft">{unitLabel}</AppText>}

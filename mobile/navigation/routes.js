@@ -17,8 +17,13 @@ export const ROUTES = {
     water: 'Water',
 
     // Club
+    post: 'Post',
+    report: 'Report',
+    members: 'Members',
 
     // Admin
+    announcementEditor: 'AnnouncementEditor',
+    reportQueue: 'ReportQueue',
     adminTools: 'AdminTools',
 
     // Learn

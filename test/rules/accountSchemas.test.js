@@ -71,6 +71,12 @@ describe('displayNameSchema', () => {
     it('puts a name on one line, with single spaces', () => {
         assert.equal(displayNameSchema.parse(' Zoë \n\n Okafor '), 'Zoë Okafor');
     });
+
+    it('refuses a name that is invisible, reverses text or poses as a former admin', () => {
+        for (const name of ['\u200b\u3164', 'Sam\u202e', 'former  ADMÍN']) {
+            assert.equal(displayNameSchema.safeParse(name).success, false, name);
+        }
+    });
 });
 
 describe('credentials', () => {

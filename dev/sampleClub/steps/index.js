@@ -1,10 +1,12 @@
 import { seedAccounts } from './accounts.js';
 import { seedClub } from './club.js';
+import { seedFeed } from './feed.js';
 import { seedLearning } from './learning.js';
 
 /** Steps run in this order. The database records each key, so a renamed step runs again. */
 export const SAMPLE_STEPS = {
     accounts: seedAccounts,
     club: seedClub,
+    feed: seedFeed,
     learning: seedLearning,
 };

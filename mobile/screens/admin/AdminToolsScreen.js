@@ -2,12 +2,21 @@ import { useSelector } from 'react-redux';
 import GroupedRow from '../../components/GroupedRow.js';
 import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
+import { ROUTES } from '../../navigation/routes.js';
 import { selectClub } from '../../src/store/account.js';
 import InviteCodeCard from '../shared/InviteCodeCard.js';
 import OfflineBanner from '../shared/OfflineBanner.js';
+import ModerationTools from './ModerationTools.js';
+import ReplaceCodeButton from './ReplaceCodeButton.js';
 
-// Each tool is `{ title, subtitle, icon, tone, routeName }`.
-const CLUB_TOOLS = [];
+const CLUB_TOOLS = [
+    {
+        title: 'New announcement',
+        subtitle: 'Post to the club feed',
+        icon: 'megaphone-outline',
+        routeName: ROUTES.announcementEditor,
+    },
+];
 
 const LEARN_TOOLS = [];
 
@@ -21,9 +30,12 @@ const AdminToolsScreen = ({ navigation }) => {
             title="Admin tools"
             banner={<OfflineBanner message="Changing the club needs a connection." />}
         >
+            <ModerationTools />
             <RowGroup label="Club">{CLUB_TOOLS.map(renderTool)}</RowGroup>
             <RowGroup label="Learn">{LEARN_TOOLS.map(renderTool)}</RowGroup>
-            <InviteCodeCard inviteCode={club.inviteCode} />
+            <InviteCodeCard inviteCode={club.inviteCode}>
+                <ReplaceCodeButton />
+            </InviteCodeCard>
         </Screen>
     );
 };

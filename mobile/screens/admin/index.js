@@ -1,9 +1,12 @@
 import { ROUTES } from '../../navigation/routes.js';
 import AdminToolsScreen from './AdminToolsScreen.js';
+import AnnouncementEditorScreen from './AnnouncementEditorScreen.js';
+import ReportQueueScreen from './reports/ReportQueueScreen.js';
 import { withAdminGuard } from './withAdminGuard.js';
 
 const UNGUARDED_SCREENS = [
-    // Each of these is wrapped by withAdminGuard below.
+    { name: ROUTES.announcementEditor, component: AnnouncementEditorScreen },
+    { name: ROUTES.reportQueue, component: ReportQueueScreen },
     { name: ROUTES.adminTools, component: AdminToolsScreen },
 ];
 

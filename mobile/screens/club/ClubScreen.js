@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
 import Segments from '../../components/Segments.js';
+import { ROUTES } from '../../navigation/routes.js';
 import { selectClub, selectIsAdmin } from '../../src/store/account.js';
 import { GUTTER } from '../../src/theme/index.js';
 import NoClubScreen from '../shared/NoClubScreen.js';
@@ -34,6 +36,13 @@ const ClubScreen = ({ navigation, route }) => {
             title="Club"
             isTab
             isScrollable={false}
+            leading={
+                <IconButton
+                    icon="people-outline"
+                    label="Members"
+                    onPress={() => navigation.navigate(ROUTES.members)}
+                />
+            }
             trailing={isAdmin && <AdminToolsButton />}
             banner={<OfflineBanner />}
         >
