@@ -52,6 +52,14 @@ export const findExercises = (query, { muscleGroup, equipment, customExercises =
     );
 };
 
+/** Searches only `exercises`, which the caller memoizes. An empty query returns them as given. */
+export const findAmongExercises = (query, exercises) => {
+    const parsedQuery = parseExerciseQuery(query);
+    return parsedQuery.variants.length === 0
+        ? exercises
+        : searchIndexes([getExerciseIndex(exercises)], parsedQuery);
+};
+
 /** Returns matching foods, best first. An empty query returns all and builds no index. */
 export const findFoods = (query) => {
     const parsedQuery = parseFoodQuery(query);

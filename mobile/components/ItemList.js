@@ -8,14 +8,14 @@ const Separator = () => <View style={styles.separator} />;
 
 const getItemId = (item) => item.id;
 
-/** A FlashList with the app's gutter and row gap, for a Screen that is not scrollable. */
-const ItemList = (listProps) => (
+/** A FlashList for a Screen that is not scrollable. `isFlush` drops the gutter and row gap. */
+const ItemList = ({ isFlush = false, ...listProps }) => (
     <FlashList
         keyExtractor={getItemId}
-        ItemSeparatorComponent={Separator}
+        ItemSeparatorComponent={isFlush ? undefined : Separator}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={isFlush ? undefined : styles.content}
         {...listProps}
     />
 );

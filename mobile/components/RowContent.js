@@ -13,6 +13,7 @@ const RowContent = ({
     title,
     titleVariant,
     titleTone,
+    titleBadge,
     subtitle,
     trailing,
     action,
@@ -28,9 +29,12 @@ const RowContent = ({
             <Container style={[styles.main, style]} onPress={onPress} {...touchableProps}>
                 {leading}
                 <Column isFlexible gap={2}>
-                    <AppText variant={titleVariant} tone={titleTone}>
-                        {title}
-                    </AppText>
+                    <View style={styles.titleLine}>
+                        <AppText variant={titleVariant} tone={titleTone} style={styles.title}>
+                            {title}
+                        </AppText>
+                        {titleBadge}
+                    </View>
                     {Boolean(subtitle) && (
                         <AppText variant="meta" tone="soft">
                             {subtitle}
@@ -48,6 +52,8 @@ const RowContent = ({
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center' },
     main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 14 },
+    titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+    title: { flexShrink: 1 },
     action: { marginLeft: -6, marginRight: 12 },
 });
 

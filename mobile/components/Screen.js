@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, SECTION_GAP, createThemedStyles } from '../src/theme/index.js';
+import { GUTTER, createThemedStyles } from '../src/theme/index.js';
+import ScrollContent from './ScrollContent.js';
 import IconButton from './IconButton.js';
 import TopBar from './TopBar.js';
 
@@ -35,14 +36,13 @@ const Screen = ({
                 {topBarProps.title && <TopBar leading={backButton} {...topBarProps} />}
                 {banner}
                 {isScrollable ? (
-                    <ScrollView
+                    <ScrollContent
                         ref={scrollRef}
-                        keyboardShouldPersistTaps="handled"
                         refreshControl={refreshControl}
-                        contentContainerStyle={[styles.content, contentStyle]}
+                        contentStyle={contentStyle}
                     >
                         {children}
-                    </ScrollView>
+                    </ScrollContent>
                 ) : (
                     <View style={styles.fill}>{children}</View>
                 )}
@@ -55,8 +55,13 @@ const Screen = ({
 const useStyles = createThemedStyles((palette) => ({
     screen: { flex: 1, backgroundColor: palette.page },
     fill: { flex: 1 },
-    content: { flexGrow: 1, padding: GUTTER, paddingBottom: 24, gap: SECTION_GAP },
-    footer: { paddingHorizontal: GUTTER, paddingVertical: 12, gap: 4 },
+    footer: {
+        paddingHorizontal: GUTTER,
+        paddingVertical: 12,
+        gap: 4,
+        borderTopWidth: 1,
+        borderTopColor: palette.border,
+    },
 }));
 
 export default Screen;

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { TextInput } from 'react-native';
 import {
     CONTROL_HEIGHT,
@@ -11,6 +10,7 @@ import { formatCount } from '../src/utils/numberFormat.js';
 import AppText from './AppText.js';
 import FieldBox from './FieldBox.js';
 import FieldFrame from './FieldFrame.js';
+import { useInputFocus } from './useInputFocus.js';
 
 const COUNTER_THRESHOLD = 0.8;
 
@@ -25,6 +25,7 @@ const describeRemainingLength = (text, lengthLimit) => {
 
 /** `lengthLimit` shows a counter near the limit. It never truncates, so pasted text isn't lost. */
 const TextField = ({
+    ref,
     label,
     hint,
     error,
@@ -41,21 +42,16 @@ const TextField = ({
 }) => {
     const styles = useStyles();
     const palette = usePalette();
-    const [isFocused, setIsFocused] = useState(false);
-    const handleBlur = () => {
-        setIsFocused(false);
-        onBlur?.();
-    };
+    const { isFocused, focusProps } = useInputFocus(ref, onBlur);
     const displayedHint = describeRemainingLength(value, lengthLimit) ?? hint;
     return (
         <FieldFrame label={label} hint={displayedHint} error={error} style={style}>
             <FieldBox icon={icon} isFocused={isFocused} hasError={Boolean(error)}>
                 <TextInput
+                    {...focusProps}
                     aria-label={label}
                     value={value}
                     onChangeText={onChange}
-                    onFocus={() => setIsFocused(true)}
-                    onBlur={handleBlur}
                     placeholderTextColor={palette.faint}
                     keyboardAppearance={palette.scheme}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}

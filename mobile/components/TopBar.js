@@ -9,7 +9,7 @@ const TopBar = ({ title, subtitle, leading, trailing, sideWidth = TOUCH_TARGET }
     const insets = useSafeAreaInsets();
     return (
         <View style={[styles.bar, { paddingTop: insets.top }]}>
-            <View style={[styles.side, { minWidth: sideWidth }]}>{leading}</View>
+            <View style={[styles.side, styles.leadingSide, { width: sideWidth }]}>{leading}</View>
             <View style={styles.titles}>
                 <AppText
                     variant="barTitle"
@@ -39,8 +39,16 @@ const useStyles = createThemedStyles((palette) => ({
         backgroundColor: palette.card,
     },
     side: { flexDirection: 'row', alignItems: 'center' },
+    // Gives way first, so that a long title moves off centre before it is cut short.
+    leadingSide: { minWidth: TOUCH_TARGET, flexShrink: 1000 },
     trailingSide: { justifyContent: 'flex-end' },
-    titles: { flex: 1, minHeight: 56, justifyContent: 'center' },
+    titles: {
+        flexGrow: 1,
+        flexShrink: 1,
+        paddingHorizontal: 2,
+        minHeight: 56,
+        justifyContent: 'center',
+    },
 }));
 
 export default TopBar;

@@ -4,6 +4,7 @@ import ClubScreen from '../screens/club/ClubScreen.js';
 import FuelScreen from '../screens/fuel/FuelScreen.js';
 import LearnScreen from '../screens/learn/LearnScreen.js';
 import MeScreen from '../screens/me/MeScreen.js';
+import ActiveSessionBar from '../screens/train/active/ActiveSessionBar.js';
 import TrainScreen from '../screens/train/TrainScreen.js';
 import BackgroundTasks from './BackgroundTasks.js';
 import { TABS } from './routes.js';
@@ -21,11 +22,14 @@ const TAB_SCREENS = [
 const SCREEN_OPTIONS = { headerShown: false };
 
 const renderTabBar = ({ state, navigation }) => (
-    <TabBar
-        tabs={TAB_SCREENS}
-        activeName={state.routeNames[state.index]}
-        onSelect={(name) => navigation.navigate(name)}
-    />
+    <>
+        <ActiveSessionBar />
+        <TabBar
+            tabs={TAB_SCREENS}
+            activeName={state.routeNames[state.index]}
+            onSelect={(name) => navigation.navigate(name)}
+        />
+    </>
 );
 
 const HomeTabs = () => (

@@ -1,4 +1,4 @@
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { ADMIN_SCREENS } from '../screens/admin/index.js';
 import { CLUB_SCREENS } from '../screens/club/index.js';
 import { FUEL_SCREENS } from '../screens/fuel/index.js';
@@ -9,6 +9,7 @@ import { TRAIN_SCREENS } from '../screens/train/index.js';
 import SetupScreen from '../screens/welcome/SetupScreen.js';
 import { useAccountQuery } from '../src/hooks/account.js';
 import { selectSetupStep } from '../src/store/account.js';
+import { selectHasActiveSession } from '../src/store/training/selectors.js';
 import HomeTabs from './HomeTabs.js';
 import NavigationRoot from './NavigationRoot.js';
 import { ROUTES } from './routes.js';
@@ -27,11 +28,16 @@ const HOME_SCREENS = [
     ...ME_SCREENS,
 ];
 
+const RESUMED_SESSION_STATE = { routes: [{ name: ROUTES.tabs }, { name: ROUTES.activeSession }] };
+
 const MemberStack = () => {
     const isSetUp = useSelector((state) => selectSetupStep(state) === null);
+    const hasActiveSession = selectHasActiveSession(useStore().getState());
     useAccountQuery();
     return (
-        <NavigationRoot>
+        <NavigationRoot
+            initialState={isSetUp && hasActiveSession ? RESUMED_SESSION_STATE : undefined}
+        >
             <ScreenStack screens={isSetUp ? HOME_SCREENS : SETUP_SCREENS} />
             <WriteErrorBanner />
         </NavigationRoot>

@@ -11,6 +11,15 @@ export const ROUTES = {
     setup: 'Setup',
 
     // Train
+    activeSession: 'ActiveSession',
+    exercisePicker: 'ExercisePicker',
+    sessionSummary: 'SessionSummary',
+    routineEditor: 'RoutineEditor',
+    history: 'History',
+    finishedSession: 'FinishedSession',
+    sessionEditor: 'SessionEditor',
+    records: 'Records',
+    exercise: 'Exercise',
 
     // Fuel
     trends: 'Trends',

@@ -1,4 +1,4 @@
-import { RECORD_LIMITS } from '../recordSchemas.js';
+import { RECORD_LIMITS, recordSchemas } from '../recordSchemas.js';
 import { formatDuration } from './setInput.js';
 
 // A draft is a session being edited. It keeps what was typed, valid or not. Its exercises are
@@ -64,6 +64,12 @@ export const toSessionFields = ({ date, startedAt, name, note, routineId, exerci
         }))
         .filter((exercise) => exercise.sets.length > 0 || exercise.note),
 });
+
+const sessionFieldsSchema = recordSchemas.session.omit({ endedAt: true, state: true });
+
+/** Why the draft cannot be saved, such as a note that is too long; undefined if it can be. */
+export const findDraftError = (draft) =>
+    sessionFieldsSchema.safeParse(toSessionFields(draft)).error?.issues[0].message;
 
 /** True when the last tick is so old that the member probably forgot to finish. */
 export const isStaleSession = ({ lastTickAt }, nowMs) =>

@@ -3,6 +3,11 @@ import { DAYS_PER_WEEK, addDays, getWeekStart, listDays } from '../days.js';
 
 const listDoneSets = (exercises) => exercises.flatMap(({ sets }) => sets.filter((set) => set.done));
 
+/** Warm-ups and working sets are numbered separately, each from 1. */
+export const getSetNumber = (sets, index) =>
+    sets.slice(0, index + 1).filter((set) => Boolean(set.warmUp) === Boolean(sets[index].warmUp))
+        .length;
+
 export const getDurationMinutes = ({ startedAt, endedAt }) =>
     Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000));
 

@@ -1,6 +1,7 @@
 import { seedAccounts } from './accounts.js';
 import { seedClub } from './club.js';
 import { seedFeed } from './feed.js';
+import { seedTraining } from './training.js';
 import { seedLearning } from './learning.js';
 
 /** Steps run in this order. The database records each key, so a renamed step runs again. */
@@ -8,5 +9,6 @@ export const SAMPLE_STEPS = {
     accounts: seedAccounts,
     club: seedClub,
     feed: seedFeed,
+    training: seedTraining,
     learning: seedLearning,
 };

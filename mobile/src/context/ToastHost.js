@@ -7,7 +7,7 @@ const LONG_DURATION_MS = 6000;
 
 const ToasterContext = createContext(null);
 
-/** `{ showSuccess(message), showError(message), showUndo(message, onUndo), dismiss() }` */
+/** `{ showSuccess(message), showError(message), showUndo(message, onUndo), dismissUndo() }` */
 export const useToaster = () => useContext(ToasterContext);
 
 const ToastHost = ({ children }) => {
@@ -20,6 +20,7 @@ const ToastHost = ({ children }) => {
             showUndo: (message, onUndo) =>
                 setToast({ message, icon: 'information-circle', tone: 'accent', onUndo }),
             dismiss: () => setToast(null),
+            dismissUndo: () => setToast((current) => (current?.onUndo ? null : current)),
         }),
         [],
     );

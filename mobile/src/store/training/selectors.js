@@ -1,5 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { getCatalogExercise } from '../../../../common/catalog/exercises.js';
 import { derivePersonalRecords, sortSessions } from '../../../../common/rules/personalRecords.js';
 import {
@@ -67,6 +67,16 @@ export const selectExerciseLookup = createSelector([selectAllCustomExercises], (
 });
 
 export const selectExercise = (state, exerciseId) => selectExerciseLookup(state)(exerciseId);
+
+/** The exercises that have a record, the most recently improved first. */
+export const selectExercisesWithRecords = createSelector(
+    [selectPersonalRecords, selectExerciseLookup],
+    ({ recordsBySessionId }, getExercise) => {
+        const newestRecordsFirst = [...recordsBySessionId.values()].reverse().flat();
+        const exerciseIds = uniq(newestRecordsFirst.map(({ exerciseId }) => exerciseId));
+        return exerciseIds.map((id) => ({ ...getExercise(id), id }));
+    },
+);
 
 /** The records that a session set, of the kinds that suit each exercise. Not memoized. */
 export const selectSessionRecords = (state, sessionId) => {

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import { SET_COLUMNS } from './setColumns.js';
+
+const SetHeadings = ({ measure, isTimed, weightUnit }) => {
+    const headingsByColumn = {
+        number: 'Set',
+        previous: 'Last time',
+        weight: measure === 'weight' ? weightUnit.label : `+${weightUnit.label}`,
+        amount: isTimed ? 'Time' : 'Reps',
+    };
+    return (
+        <View aria-hidden style={SET_COLUMNS.row}>
+            {Object.entries(headingsByColumn).map(([column, heading]) => (
+                <AppText
+                    key={column}
+                    variant="label"
+                    tone="faint"
+                    isCentered
+                    maxFontSizeMultiplier={1.2}
+                    style={SET_COLUMNS[column]}
+                >
+                    {heading}
+                </AppText>
+            ))}
+            <View style={SET_COLUMNS.tick} />
+        </View>
+    );
+};
+
+export default SetHeadings;

@@ -1,0 +1,124 @@
+import { memo, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { isTickedSet, isValidSet } from '../../../../common/rules/training/sessionDraft.js';
+import { parseSetAmount, parseSetWeight } from '../../../../common/rules/training/setInput.js';
+import AppText from '../../../components/AppText.js';
+import { draftActions } from '../../../src/store/training/draftSlice.js';
+import { MAX_COMPACT_FONT_SCALE, createThemedStyles } from '../../../src/theme/index.js';
+import { formatInputValue } from '../../../src/utils/numberFormat.js';
+import { formatCompactSet } from '../../../src/utils/trainingFormat.js';
+import { selectSetRow } from './draftSelectors.js';
+import { useDraftSelector, useDraftStore } from './draftStore.js';
+import { SET_COLUMNS } from './setColumns.js';
+import SetInput from './SetInput.js';
+import SetNumberButton from './SetNumberButton.js';
+import SetTick from './SetTick.js';
+
+const getWeightText = ({ weightText, weightKg }, weightUnit) =>
+    weightText ?? (weightKg === 0 ? '' : formatInputValue(weightKg, weightUnit));
+
+/** One set. `card` holds what all of an exercise's rows share. */
+const SetRow = ({ card, setKey, index }) => {
+    const { exerciseKey, exercise, isTimed, weightUnit, bests, previousSets } = card;
+    const styles = useStyles();
+    const { dispatch } = useDraftStore();
+    const [wasTickRefused, setWasTickRefused] = useState(false);
+    const amountInputRef = useRef(null);
+    const keys = { exerciseKey, setKey };
+    const row = useDraftSelector(
+        (draft) => selectSetRow(draft, { ...keys, measure: exercise.measure, bests }),
+        shallowEqual,
+    );
+    if (!row) {
+        return null;
+    }
+
+    const { set, setNumber, isRecord } = row;
+    const isTicked = isTickedSet(set);
+    const setName = `${exercise.name} ${set.warmUp ? 'warm-up' : 'set'} ${setNumber}`;
+    const weightError = set.weightKg === null && parseSetWeight(set.weightText, weightUnit).error;
+    // A blank field is not an error until the member tries to tick it.
+    const isAmountChecked = set.amount === null && (set.amountText !== '' || wasTickRefused);
+    const amountError = isAmountChecked && parseSetAmount(set.amountText, isTimed).error;
+
+    const toggleTick = () => {
+        setWasTickRefused(!isValidSet(set));
+        if (isTicked) {
+            dispatch(draftActions.setUnticked(keys));
+        } else if (isValidSet(set)) {
+            Keyboard.dismiss();
+            dispatch(draftActions.setTicked({ ...keys, tickedAt: new Date().toISOString() }));
+            card.onTick();
+        } else if (set.amount === null) {
+            amountInputRef.current.focus();
+        }
+    };
+
+    return (
+        <View style={[styles.container, isTicked && styles.tickedContainer]}>
+            <View style={SET_COLUMNS.row}>
+                <SetNumberButton
+                    setName={setName}
+                    setNumber={setNumber}
+                    isWarmUp={set.warmUp}
+                    isRecord={isRecord}
+                    onPress={() => card.showSetMenu({ set, index, setName })}
+                />
+                <AppText
+                    variant="meta"
+                    tone="soft"
+                    isCentered
+                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                    style={SET_COLUMNS.previous}
+                >
+                    {previousSets[index] ? formatCompactSet(previousSets[index], weightUnit) : '–'}
+                </AppText>
+                <SetInput
+                    aria-label={`${setName} weight`}
+                    inputMode="decimal"
+                    value={getWeightText(set, weightUnit)}
+                    onChangeText={(text) => dispatch(draftActions.weightTyped({ ...keys, text }))}
+                    isTicked={isTicked}
+                    hasError={weightError}
+                    style={SET_COLUMNS.weight}
+                />
+                <SetInput
+                    ref={amountInputRef}
+                    aria-label={`${setName} ${isTimed ? 'time' : 'reps'}`}
+                    inputMode="numeric"
+                    value={set.amountText}
+                    onChangeText={(text) => dispatch(draftActions.amountTyped({ ...keys, text }))}
+                    isTicked={isTicked}
+                    hasError={amountError}
+                    style={SET_COLUMNS.amount}
+                />
+                <SetTick
+                    setKey={setKey}
+                    label={`${setName} done`}
+                    isTicked={isTicked}
+                    onPress={toggleTick}
+                />
+            </View>
+            {(weightError || amountError) && (
+                <AppText
+                    variant="meta"
+                    tone="danger"
+                    role="alert"
+                    aria-live="polite"
+                    style={styles.error}
+                >
+                    {weightError || amountError}
+                </AppText>
+            )}
+        </View>
+    );
+};
+
+const useStyles = createThemedStyles((palette) => ({
+    container: { paddingVertical: 3 },
+    tickedContainer: { backgroundColor: palette.tints.success },
+    error: { paddingHorizontal: 12, paddingTop: 4, textAlign: 'right' },
+}));
+
+export default memo(SetRow);
