@@ -15,9 +15,9 @@ const App = ({ services }) => {
         return createAppRuntime(services);
     });
     useEffect(() => {
-        const launched = runtime.launch();
+        runtime.launch();
         return () => {
-            launched.then(runtime.flush).then(runtime.close);
+            runtime.close();
         };
     }, [runtime]);
     useAppStateEffects(runtime);

@@ -1,13 +1,13 @@
 import { noop } from 'es-toolkit';
 import { revokeToken } from '../api/auth.js';
 import { createApiClient } from '../api/client.js';
-import { deleteAccount } from '../api/me.js';
-import { deletionRequested } from '../store/account.js';
 import { deviceChanged, openDeviceStore } from '../store/deviceStore.js';
 import { openMemberRuntime } from './memberRuntime.js';
 
 const UNSAVED_DATA_MESSAGE =
     "Your latest changes aren't saved on this phone yet. Free up some space, then try again.";
+const UNWRITABLE_STORAGE_MESSAGE =
+    "Chalkbell can't save to this phone. Free up some space, then try again.";
 
 /**
  * Launch, sign-in, sign-out and account deletion. `getSnapshot()` gives
@@ -16,19 +16,29 @@ const UNSAVED_DATA_MESSAGE =
 export const createAppRuntime = (services) => {
     const listeners = new Set();
     let snapshot = { status: 'loading', device: null, member: null };
-    let pendingSignOut = null;
+    let lastTransition = Promise.resolve();
+
+    // Transitions run one at a time, so that two stores never write the same rows.
+    const enqueueTransition = (transition) => {
+        const result = lastTransition.then(transition);
+        lastTransition = result.catch(noop);
+        return result;
+    };
 
     const updateSnapshot = (changedFields) => {
         snapshot = { ...snapshot, ...changedFields };
         listeners.forEach((listener) => listener());
     };
 
-    const saveMemberId = (memberId) => {
-        snapshot.device.store.dispatch(deviceChanged({ memberId, codeRequest: null }));
+    const saveDevice = (changedFields) => {
+        snapshot.device.store.dispatch(deviceChanged(changedFields));
         return snapshot.device.flush();
     };
 
     const removeMember = async (member, signOutReason) => {
+        if (member !== snapshot.member) {
+            return;
+        }
         const keepUnsynced = signOutReason !== 'deleted';
         if (keepUnsynced && !(await member.flush())) {
             throw new Error(UNSAVED_DATA_MESSAGE);
@@ -39,31 +49,22 @@ export const createAppRuntime = (services) => {
             await member.flush();
             await member.close();
             await member.clearStorage({ keepUnsynced });
-            await services.tokenVault.clearToken();
-            await saveMemberId(null);
             await Promise.allSettled([
                 services.notifier.cancel(''),
                 services.fileSharer.removeFiles(),
             ]);
+            await services.tokenVault.clearToken();
+            await saveDevice({ memberId: null });
             updateSnapshot({ status: 'ready', signOutReason });
         } catch (error) {
             updateSnapshot({ status: 'failed', error });
         }
     };
 
-    const removeMemberOnce = async (member, signOutReason) => {
-        if (member === snapshot.member) {
-            pendingSignOut ??= removeMember(member, signOutReason).finally(() => {
-                pendingSignOut = null;
-            });
-        }
-        await pendingSignOut;
-    };
-
-    const handleUnauthorized = (member) => {
+    const removeUnauthorizedMember = (member) => {
         const { isDeletionPending } = member.store.getState().account;
-        // If the queue cannot be stored, the member stays signed in until the next 401.
-        removeMemberOnce(member, isDeletionPending ? 'deleted' : 'expired').catch(noop);
+        const signOutReason = isDeletionPending ? 'deleted' : 'expired';
+        return enqueueTransition(() => removeMember(member, signOutReason));
     };
 
     const openSignedInMember = async (device) => {
@@ -72,54 +73,61 @@ export const createAppRuntime = (services) => {
         if (!token) {
             return null;
         }
-        const onUnauthorized = () => handleUnauthorized(member);
+        // If the queue cannot be stored, the member stays signed in until the next 401.
+        const onUnauthorized = () => removeUnauthorizedMember(member).catch(noop);
         const member = await openMemberRuntime({ services, memberId, token, onUnauthorized });
         return member;
     };
 
-    /** Opens the stored state. After a failure, call it again to retry. */
-    const launch = async () => {
+    const openStoredState = async () => {
         try {
-            updateSnapshot({
-                device: snapshot.device ?? (await openDeviceStore(services.storage)),
-            });
-            updateSnapshot({ status: 'ready', member: await openSignedInMember(snapshot.device) });
+            const device = snapshot.device ?? (await openDeviceStore(services.storage));
+            updateSnapshot({ device });
+            const member = snapshot.member ?? (await openSignedInMember(device));
+            updateSnapshot({ status: 'ready', member });
         } catch (error) {
             updateSnapshot({ status: 'failed', error });
         }
     };
 
     const signIn = async ({ token, user }) => {
-        // A restart between the two writes must not pair this token with another member's data.
-        if (snapshot.device.store.getState().device.memberId) {
-            await saveMemberId(null);
+        if (snapshot.member) {
+            return;
+        }
+        // A restart after the next write must not pair this token with another member's data.
+        if (!(await saveDevice({ memberId: null }))) {
+            throw new Error(UNWRITABLE_STORAGE_MESSAGE);
         }
         await services.tokenVault.writeToken(token);
-        await saveMemberId(user.id);
-        await launch();
+        await saveDevice({ memberId: user.id, codeRequest: null });
+        await openStoredState();
     };
 
     const signOut = async () => {
         const { member } = snapshot;
-        await removeMemberOnce(member, 'requested');
+        await enqueueTransition(() => removeMember(member, 'requested'));
         // Not awaited, so that signing out works offline. An unrevoked token expires unused.
         revokeToken(member.apiClient).catch(noop);
     };
 
     const deleteSignedInAccount = async () => {
         const { member } = snapshot;
-        member.syncScheduler.stop();
-        member.store.dispatch(deletionRequested());
-        await member.flush();
         try {
-            await deleteAccount(member.apiClient);
+            await member.requestDeletion();
         } catch (error) {
             if (error.status !== 401) {
-                member.syncScheduler.start();
                 throw error;
             }
         }
-        await removeMemberOnce(member, 'deleted');
+        await removeUnauthorizedMember(member);
+    };
+
+    const flush = () => Promise.all([snapshot.member?.flush(), snapshot.device?.flush()]);
+
+    const close = async () => {
+        await flush();
+        await Promise.all([snapshot.member?.close(), snapshot.device?.close()]);
+        updateSnapshot({ status: 'loading', device: null, member: null });
     };
 
     const subscribe = (listener) => {
@@ -131,11 +139,13 @@ export const createAppRuntime = (services) => {
         publicApiClient: createApiClient({ apiUrl: services.apiUrl }),
         getSnapshot: () => snapshot,
         subscribe,
-        launch,
-        signIn,
+        /** Opens the stored state. After a failure, call it again to retry. */
+        launch: () => enqueueTransition(openStoredState),
+        signIn: (credentials) => enqueueTransition(() => signIn(credentials)),
         signOut,
         deleteAccount: deleteSignedInAccount,
-        flush: () => Promise.all([snapshot.member?.flush(), snapshot.device?.flush()]),
-        close: () => Promise.all([snapshot.member?.close(), snapshot.device?.close()]),
+        flush,
+        /** Stores the current state, then stops syncing and writing. */
+        close: () => enqueueTransition(close),
     };
 };

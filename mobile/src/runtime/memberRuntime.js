@@ -1,14 +1,19 @@
 import { noop } from 'es-toolkit';
 import { createApiClient } from '../api/client.js';
-import { selectClub } from '../store/account.js';
+import { deleteAccount, fetchAccount } from '../api/me.js';
+import { deletionRequested, selectClub } from '../store/account.js';
+import { requeueEntries } from '../store/logs/actions.js';
 import { changeDiscarded, recordEvicted } from '../store/logs/reducer.js';
 import { openMemberStore } from '../store/memberStore.js';
 import { SYNC_ROW_KEY, isKeptOnSignOut } from '../store/persistence/memberLayout.js';
 import { createScopedStorage } from '../store/persistence/scopedStorage.js';
-import { offlineStateChanged, selectIsOffline } from '../store/status.js';
+import { saveDeferredPreferences } from '../store/preferences.js';
+import { offlineStateChanged } from '../store/status.js';
+import { selectIsFirstSync } from '../store/syncStatus.js';
 import { watchState } from '../store/watchState.js';
 import { adoptEpoch } from '../sync/synchronizeLogs.js';
 import { createSyncScheduler } from '../sync/syncScheduler.js';
+import { watchConnection } from '../sync/watchConnection.js';
 import { createQueryCache } from './queryCache.js';
 
 export const ACCOUNT_QUERY_KEY = ['account'];
@@ -49,15 +54,6 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
     });
     const syncScheduler = createSyncScheduler({ store, apiClient, queryClient });
 
-    const handleConnectivityChange = (isConnected) =>
-        isConnected ? syncScheduler.syncNow() : store.dispatch(offlineStateChanged(true));
-
-    const refetchAfterOutage = (isOffline) => {
-        if (!isOffline) {
-            queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-        }
-    };
-
     const removeFormerClubCache = (_clubId, formerClubId) => {
         if (formerClubId) {
             queryClient.removeQueries({ queryKey: ['club', formerClubId] });
@@ -66,21 +62,34 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
     };
 
     const unsubscribers = [
-        services.connectivity.subscribe(handleConnectivityChange),
-        watchState(store, selectIsOffline, refetchAfterOutage),
+        watchConnection({ connectivity: services.connectivity, store, syncScheduler, queryClient }),
+        watchState(store, selectIsFirstSync, () =>
+            store.dispatch(saveDeferredPreferences(memberId)),
+        ),
         watchState(store, (state) => selectClub(state)?.id, removeFormerClubCache),
     ];
+    // Covers a restart just after the first sync finished.
+    store.dispatch(saveDeferredPreferences(memberId));
     syncScheduler.start();
 
     /** Drops a rejected `{ type, record }` queue entry and pulls the server's version again. */
-    const discardChange = async (entry) => {
-        syncScheduler.stop();
-        // The record goes first: without its queue entry it would look synced after a restart.
-        store.dispatch(recordEvicted(entry));
-        await flush();
-        store.dispatch(changeDiscarded(entry));
-        syncScheduler.start();
-    };
+    const discardChange = (entry) =>
+        syncScheduler.runWhilePaused(async () => {
+            // The record goes first: without its queue entry it would look synced after a restart.
+            store.dispatch(recordEvicted(entry));
+            const isStored = await flush();
+            store.dispatch(isStored ? changeDiscarded(entry) : requeueEntries([entry]));
+        });
+
+    /** Notes the deletion before asking for it, so that a later 401 means that it succeeded. */
+    const requestDeletion = () =>
+        syncScheduler.runWhilePaused(async () => {
+            // A token that was already revoked must fail here, or its 401 would read as success.
+            await fetchAccount(apiClient);
+            store.dispatch(deletionRequested());
+            await flush();
+            await deleteAccount(apiClient);
+        });
 
     const close = async () => {
         unsubscribers.splice(0).forEach((unsubscribe) => unsubscribe());
@@ -106,6 +115,7 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
         syncScheduler,
         flush,
         discardChange,
+        requestDeletion,
         close,
         clearStorage,
     };

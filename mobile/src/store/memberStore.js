@@ -4,12 +4,14 @@ import { logsReducer } from './logs/reducer.js';
 import { notificationSettingsReducer } from './notificationSettings.js';
 import { memberLayout } from './persistence/memberLayout.js';
 import { openPersistedStore } from './persistence/openPersistedStore.js';
+import { deferredPreferencesReducer } from './preferences.js';
 import { statusReducer } from './status.js';
 import { draftReducer } from './training/draftSlice.js';
 
 const memberReducer = combineReducers({
     account: accountReducer,
     activeSession: draftReducer,
+    deferredPreferences: deferredPreferencesReducer,
     logs: logsReducer,
     notificationSettings: notificationSettingsReducer,
     status: statusReducer,

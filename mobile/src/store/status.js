@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { syncResponseReceived } from './logs/reducer.js';
 
 /** Transient state of the network, sync and storage. It is never persisted. */
 const statusSlice = createSlice({
@@ -7,7 +8,8 @@ const statusSlice = createSlice({
         isOffline: false,
         isSyncing: false,
         syncErrorMessage: null,
-        pulledChangeCount: 0,
+        // Changes that have been pulled and are not yet in the logs.
+        bufferedChangeCount: 0,
         hasWriteError: false,
     },
     reducers: {
@@ -17,13 +19,12 @@ const statusSlice = createSlice({
         syncStarted: (status) => {
             status.isSyncing = true;
         },
-        changesPulled: (status, { payload: changeCount }) => {
-            status.pulledChangeCount += changeCount;
+        changesBuffered: (status, { payload: changeCount }) => {
+            status.bufferedChangeCount = changeCount;
         },
         syncSucceeded: (status) => {
             status.isSyncing = false;
             status.syncErrorMessage = null;
-            status.pulledChangeCount = 0;
         },
         syncFailed: (status, { payload: message }) => {
             status.isSyncing = false;
@@ -33,12 +34,17 @@ const statusSlice = createSlice({
             status.hasWriteError = payload.hasFailed;
         },
     },
+    extraReducers: (builder) => {
+        builder.addCase(syncResponseReceived, (status) => {
+            status.bufferedChangeCount = 0;
+        });
+    },
 });
 
 export const {
     offlineStateChanged,
     syncStarted,
-    changesPulled,
+    changesBuffered,
     syncSucceeded,
     syncFailed,
     writeSettled,
@@ -49,4 +55,3 @@ export const selectIsOffline = (state) => state.status.isOffline;
 export const selectHasWriteError = (state) => state.status.hasWriteError;
 export const selectIsSyncing = (state) => state.status.isSyncing;
 export const selectSyncErrorMessage = (state) => state.status.syncErrorMessage;
-export const selectPulledChangeCount = (state) => state.status.pulledChangeCount;

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { mapValues, partition, sum, sumBy } from 'es-toolkit';
-import { selectLastSyncedAt, selectQueue } from './logs/selectors.js';
-import { listEntries, memoizePerShard } from './logs/tables.js';
+import { selectLastSyncedAt, selectQueue, selectQueueLength } from './logs/selectors.js';
+import { countRecords, listEntries, memoizePerShard } from './logs/tables.js';
 
 const splitByRejection = memoizePerShard((shard) => {
     const [rejected, pending] = partition(shard, (record) => record.rejection);
@@ -25,12 +25,17 @@ export const selectPendingCount = (state) => sum(Object.values(selectPendingCoun
 /** Costs one allocation per change, so check `selectPendingCount` first. */
 export const selectPendingEntries = createSelector([selectPendingTables], listEntries);
 
+/** `{ type, record }` for each rejected change. `record.rejection` is the server's reason. */
 export const selectRejectedEntries = createSelector(
     [createQueuePartSelector('rejected')],
     listEntries,
 );
 
 export const selectIsFirstSync = (state) => selectLastSyncedAt(state) === null;
+
+/** The number of records that have arrived from the server. */
+export const selectReceivedCount = (state) =>
+    countRecords(state.logs.records) - selectQueueLength(state) + state.status.bufferedChangeCount;
 
 /** The most urgent of 'rejected', 'offline', 'failed', 'firstSync', 'pending' and 'synced'. */
 export const selectSyncStatus = (state) => {

@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { postSync } from '../api/sync.js';
 import { epochChanged, syncResponseReceived } from '../store/logs/reducer.js';
 import { selectQueue } from '../store/logs/selectors.js';
-import { changesPulled } from '../store/status.js';
+import { changesBuffered } from '../store/status.js';
 import { getNextBatch, hasSendableChanges } from './nextBatch.js';
 
 const syncResponseSchema = z.object({
     results: z.array(
-        z.object({
-            status: z.enum(['applied', 'stale', 'rejected']),
-            error: z.string().optional(),
-        }),
+        z.discriminatedUnion('status', [
+            z.object({ status: z.enum(['applied', 'stale']) }),
+            z.object({ status: z.literal('rejected'), error: z.string().min(1) }),
+        ]),
     ),
     changes: z.custom(Array.isArray),
     cursor: z.int(),
@@ -25,43 +25,47 @@ export const adoptEpoch = (store, epoch) => {
     }
 };
 
-const requestPage = async ({ store, apiClient, signal }, cursor, changes) => {
+const requestPage = async ({ apiClient, signal }, cursor, changes) => {
     const parsed = syncResponseSchema.safeParse(
         await postSync(apiClient, { cursor, changes }, signal),
     );
     if (!parsed.success || parsed.data.results.length !== changes.length) {
         throw new Error("The server sent an answer that Chalkbell doesn't understand.");
     }
-    store.dispatch(changesPulled(parsed.data.changes.length));
     return parsed.data;
 };
 
-/** Pushes one batch, pulls at least `minimumPullCount` changes if there are that many, and applies both. */
+/** Appends further pages to `firstPage` until it holds `minimumCount` changes or none is left. */
+const appendPages = async (connection, firstPage, minimumCount) => {
+    let response = firstPage;
+    while (response.more && response.changes.length < minimumCount) {
+        connection.store.dispatch(changesBuffered(response.changes.length));
+        const page = await requestPage(connection, response.cursor, []);
+        if (page.epoch !== response.epoch) {
+            break;
+        }
+        const changes = response.changes.concat(page.changes);
+        response = { ...page, results: response.results, changes };
+    }
+    return response;
+};
+
+/** Pushes one batch, pulls `minimumPullCount` changes if there are that many, and applies both. */
 const exchangeChanges = async (connection, minimumPullCount) => {
     const { store } = connection;
     const getCursor = () => store.getState().logs.sync.cursor;
     const requestCursor = getCursor();
     const sentChanges = getNextBatch(selectQueue(store.getState()));
-    let response = await requestPage(connection, requestCursor, sentChanges);
-    try {
-        while (response.more && response.changes.length < minimumPullCount) {
-            const page = await requestPage(connection, response.cursor, []);
-            if (page.epoch !== response.epoch) {
-                break;
-            }
-            const changes = response.changes.concat(page.changes);
-            response = { ...page, results: response.results, changes };
-        }
-    } finally {
-        adoptEpoch(store, response.epoch);
-        // After a cursor reset the response is dropped, since sending its changes again is harmless.
-        if (getCursor() === requestCursor) {
-            const receivedAt = new Date().toISOString();
-            store.dispatch(syncResponseReceived({ sentChanges, response, receivedAt }));
-        } else {
-            response = { changes: [], more: true };
-        }
+    const firstPage = await requestPage(connection, requestCursor, sentChanges);
+    const response = await appendPages(connection, firstPage, minimumPullCount);
+
+    adoptEpoch(store, response.epoch);
+    // After a cursor reset the response is dropped, since sending its changes again is harmless.
+    if (getCursor() !== requestCursor) {
+        return { pullCount: 0, hasMore: true };
     }
+    const receivedAt = new Date().toISOString();
+    store.dispatch(syncResponseReceived({ sentChanges, response, receivedAt }));
     return { pullCount: response.changes.length, hasMore: response.more };
 };
 

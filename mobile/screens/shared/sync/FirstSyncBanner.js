@@ -1,23 +1,23 @@
 import { useSelector } from 'react-redux';
 import Notice from '../../../components/Notice.js';
 import { useDelayedFlag } from '../../../src/hooks/useDelayedFlag.js';
-import { selectIsOffline, selectPulledChangeCount } from '../../../src/store/status.js';
-import { selectIsFirstSync } from '../../../src/store/syncStatus.js';
+import { selectIsOffline } from '../../../src/store/status.js';
+import { selectIsFirstSync, selectReceivedCount } from '../../../src/store/syncStatus.js';
 import { formatCount } from '../../../src/utils/numberFormat.js';
 
 // A short history arrives within this delay, so the screen does not shift for it.
 const DISPLAY_DELAY_MS = 500;
 
-const formatProgress = (pulledCount) =>
-    pulledCount > 0
-        ? `Getting your history: ${formatCount(pulledCount, 'item')} so far`
+const formatProgress = (receivedCount) =>
+    receivedCount > 0
+        ? `Getting your history: ${formatCount(receivedCount, 'item')} so far`
         : 'Getting your history…';
 
 /** A Screen's `banner` that shows progress until this phone has received the whole history. */
 const FirstSyncBanner = () => {
     const isVisible = useDelayedFlag(useSelector(selectIsFirstSync), DISPLAY_DELAY_MS);
     const isOffline = useSelector(selectIsOffline);
-    const pulledCount = useSelector((state) => (isVisible ? selectPulledChangeCount(state) : 0));
+    const receivedCount = useSelector((state) => (isVisible ? selectReceivedCount(state) : 0));
     return (
         isVisible && (
             <Notice
@@ -27,7 +27,7 @@ const FirstSyncBanner = () => {
                 title={
                     isOffline
                         ? "Your history will arrive when you're online"
-                        : formatProgress(pulledCount)
+                        : formatProgress(receivedCount)
                 }
                 message="You can keep logging while you wait."
             />

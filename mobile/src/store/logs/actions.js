@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import { validateChange } from '../../../../common/rules/syncSchemas.js';
 import { toChange, toEntry } from './merge.js';
 import { entriesQueued } from './reducer.js';
@@ -20,14 +20,24 @@ const queueChange = (unstampedChange) => (dispatch, getState) => {
     dispatch(entriesQueued([toEntry(change)]));
 };
 
+// Derived, not random, so that repeating a save under a deleted id makes one record.
+const findUsableId = (records, type, id) => {
+    let usableId = id;
+    while (findRecord(records, type, usableId)?.deleted) {
+        usableId = deriveUuid(usableId, deriveUuid.URL);
+    }
+    return usableId;
+};
+
 /**
  * Creates or replaces a record, queues it for sync and returns its id. Keys of `data` outside the
- * type's schema are dropped. Deletion is final, so saving a deleted record (Undo) takes a new id.
+ * type's schema are dropped. Deletion is final, so a save under a deleted id takes a new id: an
+ * Undo, or an editor that was open when another phone's deletion arrived.
  */
 export const saveRecord =
     (type, data, id = createUuid()) =>
     (dispatch, getState) => {
-        const savedId = findRecord(getState().logs.records, type, id)?.deleted ? createUuid() : id;
+        const savedId = findUsableId(getState().logs.records, type, id);
         dispatch(queueChange({ type, id: savedId, data }));
         return savedId;
     };

@@ -1,3 +1,4 @@
+import { isEqual, keyBy } from 'es-toolkit';
 import { RECORD_TYPES } from '../../../../common/rules/recordSchemas.js';
 import { findRecord, listEntries, removeEntries, upsertEntries } from './tables.js';
 
@@ -48,7 +49,8 @@ export const applyResults = (queue, sentChanges, results) => {
 
 /** Takes each of the server's versions, unless a change that supersedes it is queued. */
 export const applyPulledChanges = ({ records, queue }, changes) => {
-    const pulledEntries = changes
+    // A record that changed between two pages appears in both, and only its last version counts.
+    const pulledEntries = Object.values(keyBy(changes, ({ id }) => id))
         .filter((change) => RECORD_TYPES.includes(change.type))
         .map(toEntry)
         .filter(({ type, record }) => {
@@ -58,8 +60,12 @@ export const applyPulledChanges = ({ records, queue }, changes) => {
     const obsoleteEntries = pulledEntries.filter(({ type, record }) =>
         findRecord(queue, type, record.id),
     );
+    // Every pushed change is pulled back. Skipping it saves a shard's rewrite and a redraw.
+    const changedEntries = pulledEntries.filter(
+        ({ type, record }) => !isEqual(record, findRecord(records, type, record.id)),
+    );
     return {
-        records: upsertEntries(records, pulledEntries),
+        records: upsertEntries(records, changedEntries),
         queue: removeEntries(queue, obsoleteEntries),
     };
 };

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { RECORD_TYPES } from '../../../../common/rules/recordSchemas.js';
-import { findRecord, listEntries, memoizePerShard } from './tables.js';
+import { countRecords, findRecord, memoizePerShard } from './tables.js';
 
 const isLive = (record) => !record.deleted;
 
@@ -30,12 +30,7 @@ export const selectDayLookup = createSelector(
 
 export const selectQueue = (state) => state.logs.queue;
 
-export const selectQueueLength = createSelector([selectQueue], (queue) =>
-    sumBy(Object.values(queue).flat(), (shard) => shard.length),
-);
-
-/** `{ type, record }` for each unsynced change. A rejected record has `rejection`, the reason. */
-export const selectQueueEntries = createSelector([selectQueue], listEntries);
+export const selectQueueLength = createSelector([selectQueue], countRecords);
 
 /** 'synced', 'pending' or 'rejected'. */
 export const selectSyncState = (state, type, id) => {

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { RECORD_TYPES } from '../../../../common/rules/recordSchemas.js';
 
 // Tables are `{ [type]: shards }`. A shard is an immutable array of records and one storage row.
@@ -32,6 +32,10 @@ export const findRecord = (tables, type, id) => getIdIndex(tables[type][getShard
 /** Every record of every type, as `{ type, record }` entries. */
 export const listEntries = (tables) =>
     RECORD_TYPES.flatMap((type) => tables[type].flat().map((record) => ({ type, record })));
+
+/** Includes tombstones. */
+export const countRecords = (tables) =>
+    sumBy(Object.values(tables).flat(), (shard) => shard.length);
 
 const updateShards = (tables, entries, applyRecord) => {
     const entriesByShard = groupBy(entries, ({ type, record }) => type + getShardIndex(record.id));

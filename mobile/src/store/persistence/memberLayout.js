@@ -6,7 +6,7 @@ import { EMPTY_TABLES, findRecord } from '../logs/tables.js';
 export const SYNC_ROW_KEY = 'sync';
 
 // Slices that are one row each. Unsynced work outlives a sign-out; the rest does not.
-const UNSYNCED_SLICES = ['activeSession'];
+const UNSYNCED_SLICES = ['activeSession', 'deferredPreferences'];
 const SINGLE_ROW_SLICES = [...UNSYNCED_SLICES, 'account', 'notificationSettings'];
 
 export const isKeptOnSignOut = (key) => key.startsWith('queue/') || UNSYNCED_SLICES.includes(key);
@@ -23,8 +23,11 @@ const readTables = (rows, tableName) =>
         shards.map((_, shardIndex) => rows.get(getShardKey(tableName, type, shardIndex))),
     );
 
-// Records were validated when they were saved. Checking each again would slow every launch.
-const shardRowSchema = z.custom(Array.isArray, 'Expected an array of records');
+// Records were validated when they were saved. Checking every field again would slow each launch.
+const shardRowSchema = z.custom(
+    (shard) => Array.isArray(shard) && shard.every((record) => record?.id && record.updatedAt),
+    'Expected an array of records',
+);
 const sliceRowSchema = z.looseObject({}).nullable();
 
 export const memberLayout = {
