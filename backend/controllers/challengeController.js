@@ -39,7 +39,7 @@ export const createChallengeController = (context) => {
 
         createChallenge: async ({ user, body }, response) => {
             const challengeId = await models.challenges.insertChallenge(user.clubId, {
-                idempotencyKey: randomUUID(),
+                requestId: randomUUID(),
                 ...parseInput(newChallengeSchema, body),
             });
             response.status(201).json(await loadChallenge(context, user, challengeId));

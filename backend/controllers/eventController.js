@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { pick, uniq } from 'es-toolkit';
+import { omit, pick, uniq } from 'es-toolkit';
 import {
     eventDeletionSchema,
     eventEditSchema,
@@ -7,10 +7,17 @@ import {
     newEventSchema,
 } from '../../common/rules/eventSchemas.js';
 import { createNotFoundError, parseInput } from '../errors.js';
-import { parseCursor, toPage } from './eventPaging.js';
+import { toPageView } from '../views/feedViews.js';
 
 const EVENTS_PER_PAGE = 60;
 const MISSING_MESSAGE = "We couldn't find that event. An admin may have cancelled it.";
+
+const addPosition = (event) => ({
+    ...event,
+    position: `${event.startsAt.toISOString()}_${event.id}`,
+});
+
+const omitPosition = (event) => omit(event, ['position']);
 
 export const createEventController = ({ models }) => {
     const loadSeriesFrom = async ({ user, params }) => {
@@ -25,10 +32,9 @@ export const createEventController = ({ models }) => {
         listEvents: async ({ user, query }, response) => {
             const events = await models.events.listEvents(user.clubId, {
                 ...parseInput(eventRangeSchema, query),
-                after: parseCursor(query),
                 limit: EVENTS_PER_PAGE + 1,
             });
-            response.json(toPage(events, EVENTS_PER_PAGE));
+            response.json(toPageView(events.map(addPosition), EVENTS_PER_PAGE, omitPosition));
         },
 
         getEvent: async (request, response) => {
@@ -40,13 +46,13 @@ export const createEventController = ({ models }) => {
         },
 
         createEvent: async ({ user, body }, response) => {
-            const { startsAt, repeatsAt, idempotencyKey, ...textFields } = parseInput(
+            const { startsAt, repeatsAt, requestId, ...textFields } = parseInput(
                 newEventSchema,
                 body,
             );
             const event = await models.events.saveSeries(user.clubId, {
                 ...textFields,
-                seriesId: idempotencyKey ?? randomUUID(),
+                seriesId: requestId ?? randomUUID(),
                 startTimes: uniq([startsAt, ...repeatsAt]),
             });
             response.status(201).json(event);

@@ -53,16 +53,16 @@ export const createChallengeModel = (database) => {
                 challengeId,
             ]),
 
-        /** Replaces the fields of a challenge that was created with the same `idempotencyKey`. */
-        insertChallenge: (clubId, { idempotencyKey, ...fields }) =>
+        /** Replaces the fields of a challenge that was created with the same `requestId`. */
+        insertChallenge: (clubId, { requestId, ...fields }) =>
             writeChallenge(
                 `INSERT INTO challenges
-                     (club_id, idempotency_key, title, metric, goal, start_date, end_date)
+                     (club_id, request_id, title, metric, goal, start_date, end_date)
                  VALUES ($1, $2, $3, $4, $5, $6, $7)
-                 ON CONFLICT (club_id, idempotency_key) DO UPDATE
+                 ON CONFLICT (club_id, request_id) DO UPDATE
                  SET title = $3, metric = $4, goal = $5, start_date = $6, end_date = $7
                  RETURNING id`,
-                [clubId, idempotencyKey],
+                [clubId, requestId],
                 fields,
             ),
 

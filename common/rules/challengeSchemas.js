@@ -25,7 +25,7 @@ const requireOrderedDates = (schema) =>
 export const challengeSchema = requireOrderedDates(challengeFieldsSchema);
 
 export const newChallengeSchema = requireOrderedDates(
-    challengeFieldsSchema.extend({ idempotencyKey: idSchema.optional() }),
+    challengeFieldsSchema.extend({ requestId: idSchema.optional() }),
 );
 
 const isGoalReachable = ({ metric, goal, startDate, endDate }) =>

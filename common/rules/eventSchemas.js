@@ -34,7 +34,7 @@ const eventTextSchema = z.object({
 export const newEventSchema = eventTextSchema.extend({
     startsAt: timestampSchema,
     repeatsAt: createListSchema(timestampSchema, REPEAT_LIMIT).default([]),
-    idempotencyKey: idSchema.optional(),
+    requestId: idSchema.optional(),
 });
 
 /** Each of `laterEvents`, from the same series, takes this text and its own new start. */
@@ -59,9 +59,19 @@ const createBoundSchema = (utcTime) =>
         )
         .optional();
 
+const CURSOR_MESSAGE = "That page of events isn't valid.";
+
+/** A cursor is '<start>_<id>' of the last event of the page before. */
+const cursorSchema = z
+    .string(CURSOR_MESSAGE)
+    .transform((text) => text.split('_'))
+    .pipe(z.tuple([timestampSchema, idSchema], CURSOR_MESSAGE))
+    .transform(([timestamp, id]) => ({ timestamp, id }));
+
 export const eventRangeSchema = z.object({
     from: createBoundSchema('00:00:00.000'),
     to: createBoundSchema('23:59:59.999'),
+    after: cursorSchema.optional(),
 });
 
 export const countWeeklyRepeats = (day, lastDay) =>

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import { pick, range } from 'es-toolkit';
-import { buildChallenge, getRelativeDay, signUpClub } from '../support/clubActivities.js';
+import {
+    buildChallenge,
+    buildEvent,
+    getRelativeDay,
+    signUpClub,
+} from '../support/clubActivities.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -33,9 +38,9 @@ describe('managing challenges', () => {
         ]);
     });
 
-    it('creates one challenge, with the latest fields, from requests that share a key', async () => {
+    it('creates one challenge, with the latest fields, from requests that share a requestId', async () => {
         const [admin] = await signUpClub(server, ['Ada']);
-        const body = buildChallenge({ idempotencyKey: randomUUID() });
+        const body = buildChallenge({ requestId: randomUUID() });
         await Promise.all(range(3).map(() => admin.api.post('/challenges', body)));
         await admin.api.post('/challenges', { ...body, goal: 12 });
         assert.deepEqual(
@@ -44,10 +49,10 @@ describe('managing challenges', () => {
         );
     });
 
-    it("never replaces another club's challenge that has the same key", async () => {
-        const idempotencyKey = randomUUID();
-        const { admin } = await setUpChallenge({ idempotencyKey });
-        await setUpChallenge({ idempotencyKey, goal: 99 });
+    it("never replaces another club's challenge that has the same requestId", async () => {
+        const requestId = randomUUID();
+        const { admin } = await setUpChallenge({ requestId });
+        await setUpChallenge({ requestId, goal: 99 });
         assert.equal((await listChallenges(admin))[0].goal, 10);
     });
 
@@ -122,5 +127,26 @@ describe('joining a challenge', () => {
         await member.api.post(`${path}/join`);
         const challenge = await member.api.post(`${path}/leave`);
         assert.deepEqual(pickParticipation(challenge), { joined: false, participantCount: 1 });
+    });
+});
+
+describe('leaving the club', () => {
+    it("deletes the member's entries", async () => {
+        const { member, id, path } = await setUpChallenge();
+        await member.api.post(`${path}/join`);
+        await member.api.post('/clubs/leave', {});
+        assert.equal(await countEntries(id), 0);
+    });
+
+    it("deletes the club's challenges and events when nobody is left", async () => {
+        const [{ api, club }] = await signUpClub(server, ['Ada']);
+        await api.post('/challenges', buildChallenge());
+        await api.post('/events', buildEvent());
+        await api.post('/clubs/leave', {});
+        const { rowCount } = await server.pool.query(
+            'SELECT FROM challenges WHERE club_id = $1 UNION ALL SELECT FROM events WHERE club_id = $1',
+            [club.id],
+        );
+        assert.equal(rowCount, 0);
     });
 });

@@ -46,24 +46,24 @@ describe('POST /events', () => {
         ]);
     });
 
-    it('creates one series from simultaneous requests that share a key', async () => {
+    it('creates one series from simultaneous requests that share a requestId', async () => {
         const [{ api }] = await signUpClub(server, ['Ada']);
-        const body = buildSeries(3, { idempotencyKey: randomUUID() });
+        const body = buildSeries(3, { requestId: randomUUID() });
         await Promise.all(range(3).map(() => api.post('/events', body)));
         assert.equal((await listField(api, 'id')).length, 3);
     });
 
     it('keeps only the latest version when a retry changes the series', async () => {
-        const idempotencyKey = randomUUID();
-        const { api } = await setUpSeries({ idempotencyKey });
-        await api.post('/events', buildSeries(2, { idempotencyKey, title: 'Circuits' }));
+        const requestId = randomUUID();
+        const { api } = await setUpSeries({ requestId });
+        await api.post('/events', buildSeries(2, { requestId, title: 'Circuits' }));
         assert.deepEqual(await listField(api, 'title'), ['Circuits', 'Circuits']);
     });
 
-    it("never replaces another club's series that has the same key", async () => {
-        const idempotencyKey = randomUUID();
-        const { api } = await setUpSeries({ idempotencyKey, title: 'Ours' });
-        await setUpSeries({ idempotencyKey, title: 'Theirs' });
+    it("never replaces another club's series that has the same requestId", async () => {
+        const requestId = randomUUID();
+        const { api } = await setUpSeries({ requestId, title: 'Ours' });
+        await setUpSeries({ requestId, title: 'Theirs' });
         assert.deepEqual(await listField(api, 'title'), ['Ours', 'Ours', 'Ours']);
     });
 

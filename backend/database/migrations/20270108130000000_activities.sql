@@ -20,13 +20,13 @@ CREATE INDEX events_starts_at ON events (club_id, starts_at, id);
 CREATE TABLE challenges (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     club_id uuid NOT NULL REFERENCES clubs ON DELETE CASCADE,
-    idempotency_key uuid NOT NULL,
+    request_id uuid NOT NULL,
     title text NOT NULL,
     metric text NOT NULL CHECK (metric IN ('sessions', 'sets', 'waterDays')),
     goal integer NOT NULL CHECK (goal > 0),
     start_date date NOT NULL,
     end_date date NOT NULL CHECK (end_date >= start_date),
-    UNIQUE (club_id, idempotency_key)
+    UNIQUE (club_id, request_id)
 );
 CREATE INDEX challenges_end_date ON challenges (club_id, end_date);
 

@@ -38,7 +38,7 @@ export const createChallengeModel = (tables) => {
         const participants = listParticipants(tables, row);
         const joined = participants.some(({ id }) => id === user.id);
         return {
-            ...omit(row, ['clubId', 'idempotencyKey']),
+            ...omit(row, ['clubId', 'requestId']),
             joined,
             progress: joined ? computeProgress(tables, user.id, row) : 0,
             participantCount: row.endDate >= cutoffDay ? participants.length : null,
@@ -71,7 +71,7 @@ export const createChallengeModel = (tables) => {
         insertChallenge: async (clubId, fields) => {
             const [replacedRow] = remove(
                 tables.challenges,
-                (row) => row.clubId === clubId && row.idempotencyKey === fields.idempotencyKey,
+                (row) => row.clubId === clubId && row.requestId === fields.requestId,
             );
             const id = replacedRow?.id ?? randomUUID();
             tables.challenges.push({ ...fields, id, clubId });
