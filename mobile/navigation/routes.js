@@ -34,6 +34,10 @@ export const ROUTES = {
     announcementEditor: 'AnnouncementEditor',
     reportQueue: 'ReportQueue',
     adminTools: 'AdminTools',
+    manageChallenges: 'ManageChallenges',
+    challengeEditor: 'ChallengeEditor',
+    manageEvents: 'ManageEvents',
+    eventEditor: 'EventEditor',
 
     // Learn
 

@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts.js';
+import { seedChallenges, seedEvents } from './activities.js';
 import { seedClub } from './club.js';
 import { seedFeed } from './feed.js';
 import { seedTraining } from './training.js';
@@ -10,5 +11,7 @@ export const SAMPLE_STEPS = {
     club: seedClub,
     feed: seedFeed,
     training: seedTraining,
+    events: seedEvents,
+    challenges: seedChallenges,
     learning: seedLearning,
 };

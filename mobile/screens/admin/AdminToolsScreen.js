@@ -16,6 +16,20 @@ const CLUB_TOOLS = [
         icon: 'megaphone-outline',
         routeName: ROUTES.announcementEditor,
     },
+    {
+        title: 'Events',
+        subtitle: 'Add, move or cancel',
+        icon: 'calendar-outline',
+        tone: 'accent',
+        routeName: ROUTES.manageEvents,
+    },
+    {
+        title: 'Challenges',
+        subtitle: 'Set the club a goal',
+        icon: 'flag-outline',
+        tone: 'success',
+        routeName: ROUTES.manageChallenges,
+    },
 ];
 
 const LEARN_TOOLS = [];

@@ -1,4 +1,8 @@
 import { ROUTES } from '../../navigation/routes.js';
+import ChallengeEditorScreen from './activities/ChallengeEditorScreen.js';
+import EventEditorScreen from './activities/EventEditorScreen.js';
+import ManageChallengesScreen from './activities/ManageChallengesScreen.js';
+import ManageEventsScreen from './activities/ManageEventsScreen.js';
 import AdminToolsScreen from './AdminToolsScreen.js';
 import AnnouncementEditorScreen from './AnnouncementEditorScreen.js';
 import ReportQueueScreen from './reports/ReportQueueScreen.js';
@@ -8,6 +12,10 @@ const UNGUARDED_SCREENS = [
     { name: ROUTES.announcementEditor, component: AnnouncementEditorScreen },
     { name: ROUTES.reportQueue, component: ReportQueueScreen },
     { name: ROUTES.adminTools, component: AdminToolsScreen },
+    { name: ROUTES.manageChallenges, component: ManageChallengesScreen },
+    { name: ROUTES.challengeEditor, component: ChallengeEditorScreen },
+    { name: ROUTES.manageEvents, component: ManageEventsScreen },
+    { name: ROUTES.eventEditor, component: EventEditorScreen },
 ];
 
 export const ADMIN_SCREENS = UNGUARDED_SCREENS.map((screen) => ({

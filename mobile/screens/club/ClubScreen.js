@@ -9,11 +9,17 @@ import { GUTTER } from '../../src/theme/index.js';
 import NoClubScreen from '../shared/NoClubScreen.js';
 import OfflineBanner from '../shared/OfflineBanner.js';
 import AdminToolsButton from './AdminToolsButton.js';
+import CalendarPane from './calendar/CalendarPane.js';
+import ChallengesPane from './challenges/ChallengesPane.js';
 import FeedPane from './feed/FeedPane.js';
+import LeaderboardPane from './leaderboard/LeaderboardPane.js';
 
 const SEGMENTS = [
     // A pane fills the space under the segments and scrolls itself.
     { value: 'feed', label: 'Feed', Pane: FeedPane },
+    { value: 'leaderboard', label: 'Leaderboard', Pane: LeaderboardPane },
+    { value: 'challenges', label: 'Challenges', Pane: ChallengesPane },
+    { value: 'calendar', label: 'Calendar', Pane: CalendarPane },
 ];
 
 /** The open segment is the route's `segment` param, so a pane can switch with `setParams`. */

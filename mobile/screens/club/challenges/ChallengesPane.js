@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import EmptyState from '../../../components/EmptyState.js';
+import { ROUTES } from '../../../navigation/routes.js';
+import { useChallengesQuery } from '../../../src/hooks/challenges.js';
+import { selectIsAdmin } from '../../../src/store/account.js';
+import QueryBoundary from '../../shared/QueryBoundary.js';
+import ScrollingPane from '../ScrollingPane.js';
+import ChallengeCard from './ChallengeCard.js';
+import ChallengeSections from './ChallengeSections.js';
+
+const ChallengesPane = () => {
+    const navigation = useNavigation();
+    const isAdmin = useSelector(selectIsAdmin);
+    const query = useChallengesQuery();
+    const createAction = {
+        label: 'New challenge',
+        icon: 'add',
+        onPress: () => navigation.navigate(ROUTES.challengeEditor),
+    };
+    return (
+        <ScrollingPane onRefresh={query.refetch}>
+            <QueryBoundary query={query}>
+                {(challenges) =>
+                    challenges.length > 0 ? (
+                        <ChallengeSections challenges={challenges} Item={ChallengeCard} />
+                    ) : (
+                        <EmptyState
+                            icon="flag-outline"
+                            title="No challenges yet"
+                            message="When an admin sets one, you can join it here."
+                            action={isAdmin && createAction}
+                        />
+                    )
+                }
+            </QueryBoundary>
+        </ScrollingPane>
+    );
+};
+
+export default ChallengesPane;

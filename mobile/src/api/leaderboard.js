@@ -1,0 +1,2 @@
+export const fetchLeaderboard = (client, params, signal) =>
+    client.get('/leaderboard', { params, signal });

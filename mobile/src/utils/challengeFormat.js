@@ -1,0 +1,55 @@
+import moment from 'moment';
+import { countRemainingDays, getChallengeStatus } from '../../../common/rules/challenges.js';
+import { countDaysBetween } from '../../../common/rules/days.js';
+import { formatCount } from './numberFormat.js';
+
+/** How each challenge metric appears on every screen. */
+export const METRIC_DISPLAYS = {
+    sessions: {
+        label: 'Sessions',
+        unit: 'session',
+        icon: 'flag',
+        tone: 'success',
+        hint: 'Every finished session counts.',
+        describeGoal: (goal) => `Finish ${formatCount(goal, 'session')}`,
+    },
+    sets: {
+        label: 'Sets',
+        unit: 'set',
+        icon: 'barbell',
+        tone: 'brand',
+        hint: 'Every ticked set in a finished session counts.',
+        describeGoal: (goal) => `Tick ${formatCount(goal, 'set')}`,
+    },
+    waterDays: {
+        label: 'Water days',
+        unit: 'day',
+        icon: 'water',
+        tone: 'accent',
+        hint: 'A day counts when a member reaches their own water target.',
+        describeGoal: (goal) => `Reach your water target on ${formatCount(goal, 'day')}`,
+    },
+};
+
+/** "4 Jan to 10 Jan", with the year where it isn't this one. */
+export const formatDayRange = ({ startDate, endDate }, today) => {
+    const formatDay = (day) =>
+        moment(day).format(moment(day).isSame(today, 'year') ? 'D MMM' : 'D MMM YYYY');
+    return startDate === endDate
+        ? formatDay(startDate)
+        : `${formatDay(startDate)} to ${formatDay(endDate)}`;
+};
+
+/** "Starts in 3 days", "24 days left", "Last day" or "Ended". */
+export const describeChallengeTiming = (challenge, today) => {
+    const status = getChallengeStatus(challenge, today);
+    if (status === 'past') {
+        return 'Ended';
+    }
+    if (status === 'upcoming') {
+        const dayCount = countDaysBetween(today, challenge.startDate);
+        return dayCount === 1 ? 'Starts tomorrow' : `Starts in ${formatCount(dayCount, 'day')}`;
+    }
+    const dayCount = countRemainingDays(challenge, today);
+    return dayCount === 1 ? 'Last day' : `${formatCount(dayCount, 'day')} left`;
+};
