@@ -1,5 +1,6 @@
-import { mapValues } from 'es-toolkit';
+import { flatMap, mapValues, zip } from 'es-toolkit';
 import { z } from 'zod';
+import { RECORD_TYPES } from '../../../../common/rules/recordSchemas.js';
 import { replayQueue } from '../logs/merge.js';
 import { EMPTY_TABLES, findRecord } from '../logs/tables.js';
 
@@ -11,17 +12,19 @@ const SINGLE_ROW_SLICES = [...UNSYNCED_SLICES, 'account', 'notificationSettings'
 
 export const isKeptOnSignOut = (key) => key.startsWith('queue/') || UNSYNCED_SLICES.includes(key);
 
-const getShardKey = (tableName, type, shardIndex) => `${tableName}/${type}/${shardIndex}`;
+const createShardKeys = (tableName) =>
+    mapValues(EMPTY_TABLES, (shards, type) =>
+        shards.map((_, shardIndex) => `${tableName}/${type}/${shardIndex}`),
+    );
+
+// Built once, since every write looks up every key.
+const SHARD_KEYS = { queue: createShardKeys('queue'), records: createShardKeys('records') };
 
 const listShardRows = (logs, tableName) =>
-    Object.entries(logs[tableName]).flatMap(([type, shards]) =>
-        shards.map((shard, shardIndex) => [getShardKey(tableName, type, shardIndex), shard]),
-    );
+    flatMap(RECORD_TYPES, (type) => zip(SHARD_KEYS[tableName][type], logs[tableName][type]));
 
 const readTables = (rows, tableName) =>
-    mapValues(EMPTY_TABLES, (shards, type) =>
-        shards.map((_, shardIndex) => rows.get(getShardKey(tableName, type, shardIndex))),
-    );
+    mapValues(SHARD_KEYS[tableName], (keys) => keys.map((key) => rows.get(key)));
 
 // Records were validated when they were saved. Checking every field again would slow each launch.
 const shardRowSchema = z.custom(
