@@ -10,7 +10,7 @@ const AuthorRow = ({ item, subtitle, avatarSize, children }) => (
     <Row gap={10}>
         <Avatar name={item.authorName} size={avatarSize} />
         <Column isFlexible>
-            <Row isWrapping gap={0} style={styles.nameRow}>
+            <Row isWrapping gap={6} style={styles.nameRow}>
                 <AppText variant="rowTitle" style={styles.name}>
                     {item.authorName}
                 </AppText>
@@ -26,7 +26,7 @@ const AuthorRow = ({ item, subtitle, avatarSize, children }) => (
 
 const styles = StyleSheet.create({
     // Clipping stops stacked combining marks from drawing over other text.
-    nameRow: { columnGap: 6, overflow: 'hidden' },
+    nameRow: { rowGap: 0, overflow: 'hidden' },
     name: { flexShrink: 1 },
     pill: { paddingVertical: 2 },
 });

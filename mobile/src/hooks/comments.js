@@ -6,14 +6,16 @@ import { useApiClient } from '../context/RuntimeContext.js';
 import { PAGED_QUERY_OPTIONS, useFeedMutation, useFeedQueryKey } from './feedCache.js';
 import { usePollingOptions } from './usePollingOptions.js';
 
-export const useCommentsQuery = (postId) => {
+export const useCommentsQuery = (postId, commentCount) => {
     const apiClient = useApiClient();
-    return useInfiniteQuery({
+    const query = useInfiniteQuery({
         ...PAGED_QUERY_OPTIONS,
         queryKey: useFeedQueryKey('comments', postId),
         queryFn: ({ pageParam, signal }) => fetchCommentPage(apiClient, postId, pageParam, signal),
         ...usePollingOptions(),
     });
+    // The post's count already tells that the list is empty, also offline.
+    return query.data === undefined && commentCount === 0 ? { ...query, data: [] } : query;
 };
 
 /** Returns `sendComment(body)`. Retrying a failed `body` reuses its request id, so it posts once. */

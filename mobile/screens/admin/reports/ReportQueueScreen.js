@@ -45,7 +45,7 @@ const ReportQueueScreen = () => {
                                 icon="shield-checkmark-outline"
                                 tone="success"
                                 title="Nothing to review"
-                                message="Anything that a member reports will show up here."
+                                message="Reported posts and comments will wait here for you to decide."
                             />
                         }
                     />

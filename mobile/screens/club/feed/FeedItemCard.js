@@ -22,8 +22,6 @@ const FeedItemCard = ({ item, targetType, onDelete, avatarSize, style, children 
     if (item.myReportState === 'open' && revealedId !== item.id) {
         return (
             <ListRow
-                icon="flag-outline"
-                tone="soft"
                 title={`You reported this ${TARGET_NOUNS[targetType]}`}
                 subtitle="It's waiting for an admin."
                 action={

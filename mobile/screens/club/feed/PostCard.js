@@ -14,7 +14,7 @@ const PostCard = ({ post, onOpenComments }) => {
     const deletion = usePostDeletion();
     return (
         <FeedItemCard item={post} targetType="post" onDelete={() => deletion.mutate(post.id)}>
-            <Row isWrapping gap={0} style={styles.actions}>
+            <Row isWrapping gap={4} style={styles.actions}>
                 <ReactionButtons post={post} />
                 {onOpenComments && (
                     <Touchable
@@ -38,7 +38,7 @@ const PostCard = ({ post, onOpenComments }) => {
 };
 
 const styles = StyleSheet.create({
-    actions: { columnGap: 4, marginVertical: -4 },
+    actions: { rowGap: 0, marginVertical: -4 },
     commentsButton: {
         flexGrow: 1,
         minWidth: TOUCH_TARGET,

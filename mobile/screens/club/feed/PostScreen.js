@@ -21,7 +21,7 @@ const renderComment = ({ item }) => <CommentCard comment={item} />;
 const PostScreen = ({ navigation, route }) => {
     const { postId } = route.params;
     const { post, postQuery } = usePost(postId);
-    const commentsQuery = useCommentsQuery(postId);
+    const commentsQuery = useCommentsQuery(postId, post?.commentCount);
     const { refreshFeed } = useFeedCache();
     const listRef = useRef(null);
 
