@@ -11,7 +11,6 @@ const UNTRANSPILED_PACKAGES = [
     '@shopify/flash-list',
     '@tanstack',
     'echarts',
-    'github-slugger',
     'immer',
     'marked',
     'react-native',

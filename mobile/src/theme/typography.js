@@ -22,6 +22,8 @@ export const TEXT_VARIANTS = {
     rowTitle: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 20 },
     strong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
     body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },
+    reading: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 26 },
+    readingHeading: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 27 },
     meta: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
     metaStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
     caption: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 15 },
