@@ -13,6 +13,7 @@ import FieldFrame from './FieldFrame.js';
 import { useInputFocus } from './useInputFocus.js';
 
 const COUNTER_THRESHOLD = 0.8;
+const WRAPPING_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', enterKeyHint: 'done' };
 
 const describeRemainingLength = (text, lengthLimit) => {
     if (!lengthLimit || text.length < lengthLimit * COUNTER_THRESHOLD) {
@@ -23,7 +24,10 @@ const describeRemainingLength = (text, lengthLimit) => {
     return remainingCount < 0 ? `${characterCount} too many` : `${characterCount} left`;
 };
 
-/** `lengthLimit` shows a counter near the limit. It never truncates, so pasted text isn't lost. */
+/**
+ * `lengthLimit` shows a counter near the limit. It never truncates, so pasted text isn't lost.
+ * `isWrapping` lets a one-line field grow with its text.
+ */
 const TextField = ({
     ref,
     label,
@@ -33,6 +37,7 @@ const TextField = ({
     unitLabel,
     action,
     lengthLimit,
+    isWrapping = false,
     value,
     onChange,
     onBlur,
@@ -55,8 +60,10 @@ const TextField = ({
                     placeholderTextColor={palette.faint}
                     keyboardAppearance={palette.scheme}
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    {...(isWrapping && WRAPPING_PROPS)}
                     style={[
                         styles.input,
+                        isWrapping && styles.wrappingInput,
                         inputProps.multiline && styles.multilineInput,
                         inputStyle,
                     ]}
@@ -79,6 +86,7 @@ const useStyles = createThemedStyles((palette) => ({
         fontSize: 16,
         color: palette.text,
     },
+    wrappingInput: { paddingVertical: 15 },
     multilineInput: { minHeight: 120, maxHeight: 260, paddingVertical: 14, verticalAlign: 'top' },
 }));
 

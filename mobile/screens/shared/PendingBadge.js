@@ -2,8 +2,14 @@ import { useSelector } from 'react-redux';
 import Pill from '../../components/Pill.js';
 import { selectSyncState } from '../../src/store/logs/selectors.js';
 
+export const PENDING_PILL_PROPS = {
+    label: 'Pending',
+    icon: 'cloud-upload-outline',
+    tone: 'warning',
+};
+
 const PILL_PROPS_BY_SYNC_STATE = {
-    pending: { label: 'Pending', icon: 'cloud-upload-outline', tone: 'warning' },
+    pending: PENDING_PILL_PROPS,
     rejected: { label: 'Not synced', icon: 'alert-circle-outline', tone: 'danger' },
 };
 

@@ -2,8 +2,21 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useDialogs } from '../context/DialogHost.js';
 
-/** Asks before leaving a screen with unsaved changes. Returns `goBackUnguarded`, for after a save. */
-export const useUnsavedChangesGuard = (hasUnsavedChanges) => {
+/**
+ * Asks before leaving a screen with unsaved changes. Returns `goBackUnguarded`, for after a save.
+ * `keepLabel` adds an option that leaves without calling `onDiscard`.
+ */
+export const useUnsavedChangesGuard = (
+    hasUnsavedChanges,
+    {
+        title = 'Leave without saving?',
+        message = "Your changes here haven't been saved.",
+        discardLabel = 'Discard changes',
+        cancelLabel = 'Keep editing',
+        keepLabel,
+        onDiscard,
+    } = {},
+) => {
     const navigation = useNavigation();
     const dialogs = useDialogs();
     const isGuardDisabledRef = useRef(false);
@@ -14,11 +27,18 @@ export const useUnsavedChangesGuard = (hasUnsavedChanges) => {
             leaveScreen();
             return;
         }
+        const discardAndLeave = () => {
+            onDiscard?.();
+            leaveScreen();
+        };
         dialogs.showConfirmation({
-            title: 'Leave without saving?',
-            message: "Your changes here haven't been saved.",
-            options: [{ label: 'Discard changes', tone: 'danger', onPress: leaveScreen }],
-            cancelLabel: 'Keep editing',
+            title,
+            message,
+            options: [
+                keepLabel && { label: keepLabel, onPress: leaveScreen },
+                { label: discardLabel, tone: 'danger', onPress: discardAndLeave },
+            ],
+            cancelLabel,
         });
     });
 
