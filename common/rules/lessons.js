@@ -48,3 +48,22 @@ export const findNextLesson = (lessons, currentId) => {
         ({ progress }) => !progress,
     );
 };
+
+export const createBlankQuestion = () => ({
+    question: '',
+    options: ['', '', ''],
+    correctIndex: null,
+    explanation: '',
+});
+
+export const addOption = (question) => ({ ...question, options: [...question.options, ''] });
+
+/** `correctIndex` follows its option, and becomes null if that option is the one removed. */
+export const removeOption = ({ options, correctIndex, ...question }, removedIndex) => {
+    const shiftedIndex = correctIndex > removedIndex ? correctIndex - 1 : correctIndex;
+    return {
+        ...question,
+        options: options.filter((_, index) => index !== removedIndex),
+        correctIndex: correctIndex === removedIndex ? null : shiftedIndex,
+    };
+};

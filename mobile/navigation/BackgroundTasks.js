@@ -1,6 +1,8 @@
 import { useRestAlert } from '../src/hooks/useRestAlert.js';
 import { useEventReminders } from '../src/hooks/useEventReminders.js';
 import { useProgressRefresh } from '../src/hooks/useProgressRefresh.js';
+import { useContentPrefetch } from '../src/hooks/learning.js';
+import { useQuizAttemptUpload } from '../src/hooks/useQuizAttemptUpload.js';
 import { useWaterReminders } from '../src/hooks/useWaterReminders.js';
 
 /** Runs the hooks that must work whichever screen is open. */
@@ -9,6 +11,8 @@ const BackgroundTasks = () => {
     useEventReminders();
     useProgressRefresh();
     useWaterReminders();
+    useContentPrefetch();
+    useQuizAttemptUpload();
     return null;
 };
 

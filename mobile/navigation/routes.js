@@ -40,6 +40,14 @@ export const ROUTES = {
     eventEditor: 'EventEditor',
 
     // Learn
+    lesson: 'Lesson',
+    quiz: 'Quiz',
+    pick: 'Pick',
+    browser: 'Browser',
+    manageLessons: 'ManageLessons',
+    lessonEditor: 'LessonEditor',
+    managePicks: 'ManagePicks',
+    pickEditor: 'PickEditor',
 
     // Me
     editProfile: 'EditProfile',

@@ -9,6 +9,7 @@ import {
     findNextLesson,
     groupLessonsByTopic,
     isBetterResult,
+    removeOption,
 } from '../../common/rules/lessons.js';
 import { getSummaryExcerpt, splitSummary } from '../../common/rules/pickSummary.js';
 import { buildLesson, buildPick, buildQuestion, buildQuiz } from '../support/learningFixtures.js';
@@ -168,4 +169,17 @@ describe('lesson rules', () => {
     it('ranks 3/3 above 4/5', () => {
         assert.ok(isBetterResult({ score: 3, total: 3 }, { score: 4, total: 5 }));
     });
+});
+
+describe('removeOption', () => {
+    for (const [removedIndex, expected] of [
+        [0, 0],
+        [1, null],
+        [2, 1],
+    ]) {
+        it(`turns correctIndex 1 into ${expected} when option ${removedIndex} is removed`, () => {
+            const question = removeOption(buildQuestion({ correctIndex: 1 }), removedIndex);
+            assert.equal(question.correctIndex, expected);
+        });
+    }
 });

@@ -1,6 +1,3 @@
-/** The correct answers to the built-in lesson "Your first session". */
-export const FIRST_LESSON_ANSWERS = [1, 2, 0, 3];
-
 export const buildQuestion = (overrides) => ({
     question: 'When is the best time to stretch?',
     options: ['When you are warm', 'When you are cold', 'When it hurts'],

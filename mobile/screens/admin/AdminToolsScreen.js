@@ -32,7 +32,22 @@ const CLUB_TOOLS = [
     },
 ];
 
-const LEARN_TOOLS = [];
+const LEARN_TOOLS = [
+    {
+        title: 'Lessons',
+        subtitle: 'Write lessons and their quick checks',
+        icon: 'school',
+        tone: 'brand',
+        routeName: ROUTES.manageLessons,
+    },
+    {
+        title: 'Club picks',
+        subtitle: 'Sum up research and link to it',
+        icon: 'flask',
+        tone: 'accent',
+        routeName: ROUTES.managePicks,
+    },
+];
 
 const AdminToolsScreen = ({ navigation }) => {
     const club = useSelector(selectClub);

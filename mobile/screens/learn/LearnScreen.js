@@ -1,5 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import IconButton from '../../components/IconButton.js';
 import Screen from '../../components/Screen.js';
+import Segments from '../../components/Segments.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { selectClub, selectIsAdmin } from '../../src/store/account.js';
+import { GUTTER } from '../../src/theme/index.js';
+import NoClubScreen from '../shared/NoClubScreen.js';
+import OfflineBanner from '../shared/OfflineBanner.js';
+import LessonsPane from './lessons/LessonsPane.js';
+import PicksPane from './picks/PicksPane.js';
 
-const LearnScreen = () => <Screen title="Learn" isTab />;
+const SEGMENTS = [
+    { value: 'lessons', label: 'Lessons', Pane: LessonsPane, adminRoute: ROUTES.manageLessons },
+    { value: 'picks', label: 'Club picks', Pane: PicksPane, adminRoute: ROUTES.managePicks },
+];
+
+const LearnScreen = ({ navigation }) => {
+    const club = useSelector(selectClub);
+    const isAdmin = useSelector(selectIsAdmin);
+    const [segmentValue, setSegmentValue] = useState('lessons');
+    if (!club) {
+        return (
+            <NoClubScreen
+                title="Learn"
+                icon="school-outline"
+                message="Join one to read its lessons and research picks."
+            />
+        );
+    }
+
+    const { label, Pane, adminRoute } = SEGMENTS.find(({ value }) => value === segmentValue);
+    const manageButton = (
+        <IconButton
+            icon="create-outline"
+            label={`Manage ${label.toLowerCase()}`}
+            onPress={() => navigation.navigate(adminRoute)}
+        />
+    );
+    return (
+        <Screen
+            title="Learn"
+            isTab
+            isScrollable={false}
+            trailing={isAdmin && manageButton}
+            banner={<OfflineBanner />}
+        >
+            <View style={styles.segments}>
+                <Segments
+                    label="Learn sections"
+                    options={SEGMENTS}
+                    value={segmentValue}
+                    onChange={setSegmentValue}
+                />
+            </View>
+            <Pane />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    segments: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
+});
 
 export default LearnScreen;

@@ -1,13 +1,18 @@
 import { useDialogs } from '../context/DialogHost.js';
 import { useAppRuntime, useMemberRuntime } from '../context/RuntimeContext.js';
 import { useToaster } from '../context/ToastHost.js';
+import { selectHasEditorBackups } from '../store/editorBackups.js';
 import { selectQueueLength } from '../store/logs/selectors.js';
+import { selectPendingAttemptCount } from '../store/quizAttempts.js';
 import { formatCount } from '../utils/numberFormat.js';
 
 const describeSignOut = (state) => {
     const queueLength = selectQueueLength(state);
+    const attemptCount = selectPendingAttemptCount(state);
     const unsyncedItems = [
         queueLength > 0 && `${formatCount(queueLength, 'change')} waiting to sync`,
+        attemptCount > 0 && `${formatCount(attemptCount, 'quiz score')} waiting to be saved`,
+        selectHasEditorBackups(state) && 'an unsaved lesson or pick',
         state.activeSession && 'a session in progress',
     ].filter(Boolean);
     if (unsyncedItems.length === 0) {

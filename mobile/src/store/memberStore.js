@@ -1,10 +1,12 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { accountReducer } from './account.js';
+import { editorBackupsReducer } from './editorBackups.js';
 import { logsReducer } from './logs/reducer.js';
 import { notificationSettingsReducer } from './notificationSettings.js';
 import { memberLayout } from './persistence/memberLayout.js';
 import { openPersistedStore } from './persistence/openPersistedStore.js';
 import { deferredPreferencesReducer } from './preferences.js';
+import { quizAttemptsReducer } from './quizAttempts.js';
 import { statusReducer } from './status.js';
 import { draftReducer } from './training/draftSlice.js';
 
@@ -12,8 +14,10 @@ const memberReducer = combineReducers({
     account: accountReducer,
     activeSession: draftReducer,
     deferredPreferences: deferredPreferencesReducer,
+    editorBackups: editorBackupsReducer,
     logs: logsReducer,
     notificationSettings: notificationSettingsReducer,
+    quizAttempts: quizAttemptsReducer,
     status: statusReducer,
 });
 

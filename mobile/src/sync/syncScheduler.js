@@ -15,7 +15,7 @@ const MAX_RETRY_DELAY_MS = 10_000;
 const MUTATION_GC_TIME_MS = 1000;
 
 /** Exponential back-off. The jitter spreads out a whole school's phones after an outage. */
-const getRetryDelayMs = (failureCount) => {
+export const getRetryDelayMs = (failureCount) => {
     const ceilingMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
     return ceilingMs * (0.5 + Math.random() / 2);
 };

@@ -7,7 +7,7 @@ import { EMPTY_TABLES, findRecord } from '../logs/tables.js';
 export const SYNC_ROW_KEY = 'sync';
 
 // Slices that are one row each. Unsynced work outlives a sign-out; the rest does not.
-const UNSYNCED_SLICES = ['activeSession', 'deferredPreferences'];
+const UNSYNCED_SLICES = ['activeSession', 'deferredPreferences', 'editorBackups', 'quizAttempts'];
 const SINGLE_ROW_SLICES = [...UNSYNCED_SLICES, 'account', 'notificationSettings'];
 
 export const isKeptOnSignOut = (key) => key.startsWith('queue/') || UNSYNCED_SLICES.includes(key);

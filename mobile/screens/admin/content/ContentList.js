@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
+import { useSelector } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
+import Button from '../../../components/Button.js';
+import EmptyState from '../../../components/EmptyState.js';
+import ItemList from '../../../components/ItemList.js';
+import ListRow from '../../../components/ListRow.js';
+import Pill from '../../../components/Pill.js';
+import Row from '../../../components/Row.js';
+import Screen from '../../../components/Screen.js';
+import { useContentQuery, useFocusRefetchOptions } from '../../../src/hooks/learning.js';
+import { usePullToRefresh } from '../../../src/hooks/usePullToRefresh.js';
+import { selectEditorBackups } from '../../../src/store/editorBackups.js';
+import OfflineBanner from '../../shared/OfflineBanner.js';
+import QueryBoundary from '../../shared/QueryBoundary.js';
+
+/** Unfinished work first: items that exist only as a backup on this phone, then drafts. */
+const listRows = (savedItems, backups) => {
+    const localItems = backups
+        .filter((backup) => !savedItems.some(({ id }) => id === backup.id))
+        .map(({ id, values }) => ({ ...values, id }));
+    const [publishedItems, drafts] = partition(savedItems, ({ published }) => published);
+    return [...localItems, ...drafts, ...publishedItems].map((item) => ({
+        ...item,
+        hasBackup: backups.some(({ id }) => id === item.id),
+    }));
+};
+
+/** An admin's list of lessons or picks. `contentType` is LESSON_TYPE or PICK_TYPE. */
+const ContentList = ({ contentType }) => {
+    const { collection, noun, listTitle, icon, editorRoute, getRowProps } = contentType;
+    const navigation = useNavigation();
+    const query = useContentQuery(collection, useFocusRefetchOptions());
+    const refreshControl = usePullToRefresh(query.refetch);
+    const backupsById = useSelector(selectEditorBackups);
+    const backups = Object.values(backupsById).filter((backup) => backup.collection === collection);
+
+    const openEditor = (id) => navigation.navigate(editorRoute, { id });
+    const renderItem = ({ item }) => (
+        <ListRow
+            {...getRowProps(item)}
+            title={item.title.trim() || `Untitled ${noun}`}
+            onPress={() => openEditor(item.id)}
+        >
+            <Row isWrapping gap={4}>
+                {item.published ? (
+                    <Pill label="Published" tone="success" />
+                ) : (
+                    <Pill label="Draft" tone="soft" />
+                )}
+                {item.hasBackup && <Pill label="Unsaved changes" tone="warning" />}
+            </Row>
+        </ListRow>
+    );
+
+    return (
+        <Screen
+            title={listTitle}
+            isScrollable={false}
+            banner={<OfflineBanner message="You can write, but saving needs a connection." />}
+            footer={
+                <Button label={`New ${noun}`} icon="add" onPress={() => openEditor(createUuid())} />
+            }
+        >
+            <QueryBoundary query={query}>
+                {(savedItems) => (
+                    <ItemList
+                        data={listRows(savedItems, backups)}
+                        renderItem={renderItem}
+                        refreshControl={refreshControl}
+                        ListEmptyComponent={
+                            <EmptyState
+                                icon={icon}
+                                title={`No ${collection} yet`}
+                                message="Write the first one. Members see it once you publish it."
+                            />
+                        }
+                    />
+                )}
+            </QueryBoundary>
+        </Screen>
+    );
+};
+
+export default ContentList;
