@@ -6,12 +6,14 @@ import {
     isProfileComplete,
 } from '../../common/rules/accountSchemas.js';
 import { isAdult } from '../../common/rules/age.js';
+import { leaveClubSchema } from '../../common/rules/membershipSchemas.js';
 import {
     computeKcalFromMacros,
     computeTargets,
     createTargetsSchema,
 } from '../../common/rules/targets.js';
 import { HttpError, createSignedOutError, parseInput } from '../errors.js';
+import { hashText } from '../security/secrets.js';
 import { toClubView, toUserView } from '../views/accountViews.js';
 
 /** An answer holds only for the year it was given in, and for the birth year it was given with. */
@@ -97,6 +99,17 @@ export const createAccountController = ({ models, clock }) => {
         replaceTargets: async (request, response) => {
             const user = await reviseCaller(request, applyEditedTargets);
             response.json(user.targets);
+        },
+
+        deleteAccount: async (request, response) => {
+            const { id, email } = request.user;
+            await models.memberData.deleteMember({
+                userId: id,
+                userIdHash: hashText(id),
+                emailHash: hashText(email),
+                successorId: parseInput(leaveClubSchema, request.query).successorId,
+            });
+            response.status(204).end();
         },
     };
 };

@@ -4,6 +4,7 @@ import { createCommentModel } from './comments.js';
 import { createEpochModel } from './epoch.js';
 import { createEventModel } from './events.js';
 import { createLeaderboardModel } from './leaderboard.js';
+import { createMemberDataModel } from './memberData.js';
 import { createMemberModel } from './members.js';
 import { createLessonModel } from './lessons.js';
 import { createPickModel } from './picks.js';
@@ -22,6 +23,7 @@ export const createModels = (database) => ({
     epoch: createEpochModel(database),
     events: createEventModel(database),
     leaderboard: createLeaderboardModel(database),
+    memberData: createMemberDataModel(database),
     members: createMemberModel(database),
     lessons: createLessonModel(database),
     picks: createPickModel(database),

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 // Formatting the stamp here is cheaper than parsing a Date per row only to serialise it again.
-const CHANGE_COLUMNS = `
+export const CHANGE_COLUMNS = `
     type, id, deleted, data,
     to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
 

@@ -5,5 +5,6 @@ export const registerAccountRoutes = (router, context) => {
     const controller = createAccountController(context);
     router.get('/me', signedIn, controller.showAccount);
     router.patch('/me', signedIn, controller.patchAccount);
+    router.delete('/me', signedIn, controller.deleteAccount);
     router.put('/me/targets', signedIn, controller.replaceTargets);
 };

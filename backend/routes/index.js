@@ -4,6 +4,7 @@ import { registerChallengeRoutes } from './challengeRoutes.js';
 import { registerClubRoutes } from './clubRoutes.js';
 import { registerCredentialRoutes } from './credentialRoutes.js';
 import { registerEventRoutes } from './eventRoutes.js';
+import { registerExportRoutes } from './exportRoutes.js';
 import { registerFeedRoutes } from './feedRoutes.js';
 import { registerHealthRoutes } from './healthRoutes.js';
 import { registerLeaderboardRoutes } from './leaderboardRoutes.js';
@@ -20,6 +21,7 @@ export const registerRoutes = (router, context) => {
     registerClubRoutes(router, context);
     registerCredentialRoutes(router, context);
     registerEventRoutes(router, context);
+    registerExportRoutes(router, context);
     registerFeedRoutes(router, context);
     registerHealthRoutes(router, context);
     registerLeaderboardRoutes(router, context);

@@ -155,3 +155,13 @@ export const passwordChangeSchema = z.object({
 export const newClubSchema = z.object({ name: clubNameSchema });
 
 export const joinClubSchema = z.object({ inviteCode: inviteCodeSchema });
+
+export const DELETION_WORD = 'DELETE';
+
+export const deletionFormSchema = z.object({
+    confirmation: z
+        .string()
+        .trim()
+        .toUpperCase()
+        .pipe(z.literal(DELETION_WORD, `Type the word ${DELETION_WORD} if you're sure.`)),
+});

@@ -53,9 +53,9 @@ export const groupSetsByExercise = (session) => {
  * `{ exerciseId, kind, value, previousValue, set, sessionId, date, achievedAt }`. Returns:
  * - `bestsByExerciseId`: a Map to the standing records, as `{ [kind]: record }`;
  * - `recordsBySessionId`: a Map to the records that the session set at the time.
+ * To continue from earlier sessions, pass their `bestsByExerciseId`, which is updated in place.
  */
-export const derivePersonalRecords = (sortedSessions) => {
-    const bestsByExerciseId = new Map();
+export const derivePersonalRecords = (sortedSessions, bestsByExerciseId = new Map()) => {
     const recordsBySessionId = new Map();
     for (const session of sortedSessions) {
         const newRecords = [];

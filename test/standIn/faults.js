@@ -45,6 +45,20 @@ export const createFaults = (tables) => {
                 next();
             }),
 
+        /** Sends the first few bytes of a streamed body, then closes the connection. */
+        truncateResponses: (scope) =>
+            setFault(scope, (response, next) => {
+                const writeChunk = response.write.bind(response);
+                response.write = (chunk) => {
+                    writeChunk(chunk.slice(0, -1), () => response.destroy());
+                    return false;
+                };
+                next();
+            }),
+
+        /** Neither handles the request nor responds, like a dead network. */
+        holdRequests: (scope) => setFault(scope, () => {}),
+
         /** Closes the connection without handling the request, like a network that is down. */
         dropRequests: (scope) => setFault(scope, (response) => response.destroy()),
 

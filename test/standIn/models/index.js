@@ -6,6 +6,7 @@ import { createCommentModel } from './comments.js';
 import { createEpochModel } from './epoch.js';
 import { createEventModel } from './events.js';
 import { createLeaderboardModel } from './leaderboard.js';
+import { createMemberDataModel } from './memberData.js';
 import { createMemberModel } from './members.js';
 import { createLessonModel, createPickModel } from './learning.js';
 import { createPostModel } from './posts.js';
@@ -47,6 +48,7 @@ export const createMemoryModels = (tables) => ({
     rateLimits: { createLimiter: (options) => new RateLimiterMemory(options) },
     events: createEventModel(tables),
     leaderboard: createLeaderboardModel(tables),
+    memberData: createMemberDataModel(tables),
     members: createMemberModel(tables),
     posts: createPostModel(tables),
     records: createRecordModel(tables),
