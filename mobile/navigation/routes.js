@@ -56,4 +56,6 @@ export const ROUTES = {
     changePassword: 'ChangePassword',
     privacy: 'Privacy',
     credits: 'Credits',
+    exportData: 'ExportData',
+    deleteAccount: 'DeleteAccount',
 };

@@ -1,7 +1,9 @@
 import { ROUTES } from '../../navigation/routes.js';
 import ChangePasswordScreen from './ChangePasswordScreen.js';
 import CreditsScreen from './CreditsScreen.js';
+import DeleteAccountScreen from './deletion/DeleteAccountScreen.js';
 import EditProfileScreen from './EditProfileScreen.js';
+import ExportScreen from './export/ExportScreen.js';
 import PrivacyScreen from './PrivacyScreen.js';
 import EditTargetsScreen from './targets/EditTargetsScreen.js';
 import TargetsScreen from './targets/TargetsScreen.js';
@@ -13,4 +15,6 @@ export const ME_SCREENS = [
     { name: ROUTES.changePassword, component: ChangePasswordScreen },
     { name: ROUTES.privacy, component: PrivacyScreen },
     { name: ROUTES.credits, component: CreditsScreen },
+    { name: ROUTES.exportData, component: ExportScreen },
+    { name: ROUTES.deleteAccount, component: DeleteAccountScreen },
 ];

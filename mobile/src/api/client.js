@@ -4,7 +4,7 @@ import { ApiError } from './ApiError.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-const OFFLINE_MESSAGE = "Can't reach Chalkbell. Check your connection and try again.";
+export const OFFLINE_MESSAGE = "Can't reach Chalkbell. Check your connection and try again.";
 
 // A captive portal or a proxy can answer with any status. Only the API sends `{ error }` as JSON.
 const toApiError = (response) =>

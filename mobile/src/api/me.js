@@ -6,4 +6,4 @@ export const putTargets = (client, targets) => client.put('/me/targets', targets
 
 export const putPassword = (client, passwords) => client.put('/me/password', passwords);
 
-export const deleteAccount = (client) => client.delete('/me');
+export const deleteAccount = (client, params) => client.delete('/me', { params });

@@ -80,6 +80,8 @@ export const createAppRuntime = (services) => {
     };
 
     const openStoredState = async () => {
+        // An export outlives its share sheet, since the receiving app can read it later.
+        services.fileSharer.removeFiles().catch(noop);
         try {
             const device = snapshot.device ?? (await openDeviceStore(services.storage));
             updateSnapshot({ device });
@@ -110,10 +112,11 @@ export const createAppRuntime = (services) => {
         revokeToken(member.apiClient).catch(noop);
     };
 
-    const deleteSignedInAccount = async () => {
+    /** `options.successorId` names the member who takes over from a club's last admin. */
+    const deleteSignedInAccount = async (options) => {
         const { member } = snapshot;
         try {
-            await member.requestDeletion();
+            await member.requestDeletion(options);
         } catch (error) {
             if (error.status !== 401) {
                 throw error;

@@ -82,13 +82,13 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
         });
 
     /** Notes the deletion before asking for it, so that a later 401 means that it succeeded. */
-    const requestDeletion = () =>
+    const requestDeletion = (options) =>
         syncScheduler.runWhilePaused(async () => {
             // A token that was already revoked must fail here, or its 401 would read as success.
             await fetchAccount(apiClient);
             store.dispatch(deletionRequested());
             await flush();
-            await deleteAccount(apiClient);
+            await deleteAccount(apiClient, options);
         });
 
     const close = async () => {
