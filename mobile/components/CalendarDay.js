@@ -9,6 +9,7 @@ const CalendarDay = ({ day, today, isSelected, markLabel, markTone, ...touchable
     const styles = useStyles();
     const palette = usePalette();
     const labelParts = [formatLongDay(day, today), markLabel, isSelected && 'selected'];
+    const dotTone = isSelected ? 'onFill' : markTone;
     return (
         <Touchable
             aria-label={labelParts.filter(Boolean).join(', ')}
@@ -29,14 +30,16 @@ const CalendarDay = ({ day, today, isSelected, markLabel, markTone, ...touchable
                 >
                     {moment(day).date()}
                 </AppText>
+                {Boolean(markLabel) && (
+                    <View style={[styles.dot, { backgroundColor: palette[dotTone] }]} />
+                )}
             </View>
-            <View style={[styles.dot, markLabel && { backgroundColor: palette[markTone] }]} />
         </Touchable>
     );
 };
 
 const useStyles = createThemedStyles((palette) => ({
-    cell: { flex: 1, height: TOUCH_TARGET, alignItems: 'center', gap: 2 },
+    cell: { flex: 1, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
     circle: {
         width: 34,
         height: 34,
@@ -48,7 +51,7 @@ const useStyles = createThemedStyles((palette) => ({
     },
     today: { borderColor: palette.accent },
     selected: { backgroundColor: palette.accent },
-    dot: { width: 6, height: 6, borderRadius: 3 },
+    dot: { position: 'absolute', bottom: 1, width: 5, height: 5, borderRadius: 3 },
 }));
 
 export default CalendarDay;
