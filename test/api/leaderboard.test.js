@@ -28,7 +28,7 @@ describe('GET /leaderboard?weekStart=', () => {
         assert.deepEqual(await readRanking(ada), [['Ada', 1, 3]]);
     });
 
-    it("uses a session's local day: Sunday 20:00 in Los Angeles is not Monday", async () => {
+    it("C1: uses a session's local day: Sunday 20:00 in Los Angeles is not Monday", async () => {
         const [ada] = await signUpClub(server, ['Ada']);
         const createSessionAt = (date, hour) =>
             createSessionChange({
@@ -43,7 +43,7 @@ describe('GET /leaderboard?weekStart=', () => {
         assert.deepEqual(await readRanking(ada), [['Ada', 1, 1]]);
     });
 
-    it('counts a session once when it is uploaded three times at once', async () => {
+    it('S1: counts a session once when it is uploaded three times at once', async () => {
         const [ada] = await signUpClub(server, ['Ada']);
         const session = createSessionChange({ date: MONDAY });
         await Promise.all([1, 2, 3].map(() => pushChanges(ada.api, [session])));

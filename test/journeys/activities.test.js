@@ -38,7 +38,7 @@ const waitForReminderTimes = (page, expectedTimes) =>
         [SCHEDULED_NOTIFICATIONS_KEY, expectedTimes.join()],
     );
 
-test('a US phone in Los Angeles starts a new leaderboard week on Monday', async () => {
+test('C1: a US phone in Los Angeles starts a new leaderboard week on Monday', async () => {
     const member = await journey.createMember();
     const logSessionOn = (date) => pushChanges(member.api, [createSessionChange({ date })]);
     await logSessionOn('2027-01-04');
@@ -179,4 +179,22 @@ test('offline after a restart a week later, each pane shows what it last had', a
     await visitPanes('An earlier week');
     await waitForText(phone.page, 'Offline');
     assert.equal(await getButton(phone.page, 'Leave Ten sessions').isDisabled(), true);
+});
+
+test('"Find me" scrolls to the last row of a leaderboard of 2,000', async () => {
+    const phone = await journey.openSignedInPhone({ timezoneId: 'UTC' });
+    const { page, member } = phone;
+    await logSessionToday(member);
+    await journey.server.pool.query(
+        `WITH members AS (
+             INSERT INTO users (email, display_name, club_id)
+             SELECT number || '@school.example', 'Member ' || number, $1
+             FROM generate_series(1, 1999) AS number RETURNING id)
+         INSERT INTO daily_activity SELECT id, $2, 2, 40, false FROM members`,
+        [member.club.id, getRelativeDay(0)],
+    );
+    await openPane(phone, 'Leaderboard');
+    await tapButton(page, /^You're 2000th of 2,000/);
+    await page.getByRole('group', { name: 'Rank 2000, Sam Carter (you), 1 session' }).waitFor();
+    assert.ok((await getLeaderboardRows(page).count()) < 100);
 });
