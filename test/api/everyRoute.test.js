@@ -7,22 +7,17 @@ import { mapValues } from 'es-toolkit';
 import fc from 'fast-check';
 import { MAX_REQUEST_BYTES } from '../../common/rules/syncSchemas.js';
 import { SAMPLE_PROFILE, signUpMember } from '../../dev/apiCalls.js';
+import { listRoutes } from '../support/registeredRoutes.js';
 import {
     createMutationArbitrary,
     listUnstorableVariants,
     loadSchemaSamples,
     valueArbitrary,
 } from '../support/requestArbitraries.js';
+import { ROUTE_ACCESS } from '../support/routeAccess.js';
 import { createChange, createDrinkChange, createSessionChange } from '../support/syncChanges.js';
 import { startTestServer } from '../support/testServer.js';
 
-const PUBLIC_ROUTES = [
-    'GET /health',
-    'GET /sign-in',
-    'POST /auth/magic-link',
-    'POST /auth/verify',
-    'POST /auth/password',
-];
 const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 30);
 const NESTING_DEPTH = 100_000;
 
@@ -43,12 +38,6 @@ const EXTRA_SAMPLES = [
 const samples = [...(await loadSchemaSamples()), ...EXTRA_SAMPLES];
 const server = await startTestServer();
 after(server.stop);
-
-const routes = server.app.router.stack
-    .filter((layer) => layer.route)
-    .flatMap(({ route }) =>
-        Object.keys(route.methods).map((method) => [method.toUpperCase(), route.path]),
-    );
 
 const sendText = async ({ method, path, token }, body) => {
     const response = await fetch(server.url + path, {
@@ -92,7 +81,7 @@ const assertHandled = ({ status, headers, text }) => {
     }
 };
 
-for (const [method, pattern] of routes) {
+for (const [method, pattern] of listRoutes(server.app)) {
     describe(`${method} ${pattern}`, () => {
         let target;
         before(async () => {
@@ -100,7 +89,7 @@ for (const [method, pattern] of routes) {
             target = { method, path: await resolvePath(admin, pattern), token: admin.token };
         });
 
-        if (!PUBLIC_ROUTES.includes(`${method} ${pattern}`)) {
+        if (ROUTE_ACCESS[`${method} ${pattern}`]?.[0] !== 'public') {
             it('needs a valid token', async () => {
                 assert.equal(
                     (await sendInput({ ...target, token: '0'.repeat(64) }, {})).status,
