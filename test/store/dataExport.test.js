@@ -8,6 +8,7 @@ import { exportFile } from '../../mobile/src/dataExport/exportFile.js';
 import { createAppRuntime } from '../../mobile/src/runtime/appRuntime.js';
 import { accountReceived } from '../../mobile/src/store/account.js';
 import { deleteRecord, saveRecord } from '../../mobile/src/store/logs/actions.js';
+import { quizFinished } from '../../mobile/src/store/quizAttempts.js';
 import { synchronizeLogs } from '../../mobile/src/sync/synchronizeLogs.js';
 import { startStandInServer } from '../standIn/standInServer.js';
 import { createFakeServices } from '../support/fakeServices.js';
@@ -83,6 +84,15 @@ describe('exportFile', () => {
         assert.equal(sessions.length, 1);
     });
 
+    it('holds a quiz score that is waiting on the phone', async () => {
+        const lesson = { id: 'lesson-id', title: 'Sleep', quiz: [{ correctIndex: 1 }] };
+        const completedAt = new Date().toISOString();
+        member.store.dispatch(quizFinished({ lesson, answers: [1], completedAt }));
+        assert.deepEqual((await exportDocument()).lessonProgress, [
+            { lessonId: 'lesson-id', lessonTitle: 'Sleep', score: 1, total: 1, completedAt },
+        ]);
+    });
+
     for (const fault of ['dropRequests', 'truncateResponses', 'failRequests', 'respondWithHtml']) {
         it(`exports the phone's records as incomplete under ${fault}`, async () => {
             queueSession();
@@ -97,7 +107,7 @@ describe('exportFile', () => {
         const comments = [{ body: 'See you there' }];
         const summary = {
             counts: { comments: 2 },
-            newestRecords: { comments },
+            newestRecords: { comments, lessonProgress: [] },
             fetchedAt: Date.now(),
         };
         server.faults.dropRequests();

@@ -1,10 +1,16 @@
 import { CLUB_RECORD_LISTS } from '../../../common/rules/export/document.js';
-import { mergeEntries, parseServerDocument } from '../../../common/rules/export/merge.js';
+import {
+    mergeEntries,
+    mergeQuizAttempts,
+    parseServerDocument,
+} from '../../../common/rules/export/merge.js';
 import { RECORD_TYPES } from '../../../common/rules/recordSchemas.js';
 import { fetchExport } from '../api/dataExport.js';
 import { selectClub, selectTargets, selectUser } from '../store/account.js';
 import { selectLastSyncedAt, selectQueue, selectRecords } from '../store/logs/selectors.js';
 import { findRecord, listEntries } from '../store/logs/tables.js';
+import { selectPreferences } from '../store/preferences.js';
+import { selectPendingAttempts } from '../store/quizAttempts.js';
 import { selectActiveSessionRecord } from '../store/training/selectors.js';
 import { listMissingData } from './missingData.js';
 
@@ -50,11 +56,13 @@ const downloadMergedData = async ({ apiClient, store }, downloadOptions) => {
  */
 export const collectExportData = async (member, { summary, ...downloadOptions }) => {
     const activeSession = selectActiveSessionRecord(member.store.getState());
+    const quizAttempts = Object.values(selectPendingAttempts(member.store.getState()));
     const data = await downloadMergedData(member, downloadOptions).catch((error) => {
         if (!error.isOffline) {
             throw error;
         }
         return readStoredData(member.store.getState(), summary);
     });
-    return { ...data, activeSession };
+    const lessonProgress = mergeQuizAttempts(data.clubRecords.lessonProgress, quizAttempts);
+    return { ...data, activeSession, clubRecords: { ...data.clubRecords, lessonProgress } };
 };
