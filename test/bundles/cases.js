@@ -6,6 +6,7 @@ import { getWeekStart } from '../../common/rules/days.js';
 import { emailSchema, toFieldErrors } from '../../common/rules/fieldSchemas.js';
 import { computeTargets } from '../../common/rules/targets.js';
 import { renderChartSvg } from '../../mobile/src/utils/chartRenderer.js';
+import { parseMarkdown } from '../../mobile/src/utils/markdownBlocks.js';
 
 const YEAR = 2026;
 const PROFILE = {
@@ -35,5 +36,7 @@ export const BUNDLE_CASES = {
     'schema errors': () =>
         toFieldErrors(createProfileSchema(YEAR).safeParse({ ...PROFILE, goal: 'lose' }).error),
     'week start': () => getWeekStart('2026-03-01'),
+    Markdown: () =>
+        parseMarkdown('## Rest\n\n1. “**Sleep**” _well_: [why](https://journal.example)'),
     chart: () => renderChartSvg(CHART_OPTION, { width: 320, height: 180 }),
 };

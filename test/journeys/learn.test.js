@@ -107,6 +107,9 @@ test('the quiz builder saves added, removed and moved parts', async () => {
     await tapButton(page, 'Add question');
     const addedQuestion = buildQuestion({ question: 'How long?', explanation: '' });
     await fillQuestion(page, 4, addedQuestion);
+    await tapButton(page, 'Question 1 options');
+    await tapButton(page, 'Remove question');
+    await tapButton(page, 'Undo');
     await tapButton(page, 'Question 3 options');
     await tapButton(page, 'Remove question');
     await tapButton(page, 'Question 3 options');

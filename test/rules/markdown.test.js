@@ -61,6 +61,11 @@ describe('parseMarkdown', () => {
         it(`keeps ${source} as text`, () => assert.equal(getPlainText(source), source));
     }
 
+    it('keeps a table of seven columns as text', () => {
+        const source = `${'|a'.repeat(7)}|\n${'|-'.repeat(7)}|`;
+        assert.equal(getPlainText(source), source);
+    });
+
     for (const markerCount of [50, 9000]) {
         it(`limits the depth of ${markerCount} nested quotes`, () => {
             assert.ok(getQuoteDepth(parseMarkdown(`${'>'.repeat(markerCount)} a`)) <= 5);

@@ -32,19 +32,17 @@ const LearnScreen = ({ navigation }) => {
     }
 
     const { label, Pane, adminRoute } = SEGMENTS.find(({ value }) => value === segmentValue);
-    const manageButton = (
-        <IconButton
-            icon="create-outline"
-            label={`Manage ${label.toLowerCase()}`}
-            onPress={() => navigation.navigate(adminRoute)}
-        />
-    );
+    const manageAction = {
+        icon: 'create-outline',
+        label: `Manage ${label.toLowerCase()}`,
+        onPress: () => navigation.navigate(adminRoute),
+    };
     return (
         <Screen
             title="Learn"
             isTab
             isScrollable={false}
-            trailing={isAdmin && manageButton}
+            trailing={isAdmin && <IconButton {...manageAction} />}
             banner={<OfflineBanner />}
         >
             <View style={styles.segments}>
@@ -55,7 +53,7 @@ const LearnScreen = ({ navigation }) => {
                     onChange={setSegmentValue}
                 />
             </View>
-            <Pane />
+            <Pane emptyAction={isAdmin && manageAction} />
         </Screen>
     );
 };

@@ -9,8 +9,8 @@ import { selectIsOffline } from '../store/status.js';
 import { getRetryDelayMs } from '../sync/syncScheduler.js';
 import { useClubQueryKey } from './useClubQueryKey.js';
 
-// The member has left the club, or the lesson has been deleted.
-const FINAL_STATUSES = [403, 404];
+// No retry can succeed: the answers don't fit, the member has left or the lesson is deleted.
+const FINAL_STATUSES = [400, 403, 404];
 
 const selectNextAttempt = (state) => Object.values(selectPendingAttempts(state))[0];
 

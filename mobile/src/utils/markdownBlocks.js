@@ -1,9 +1,20 @@
-import { unescape } from 'es-toolkit';
-import { lexer } from 'marked';
+import { trim, unescape } from 'es-toolkit';
+import { Marked } from 'marked';
 import { parseHttpsUrl } from '../../../common/rules/httpsLinks.js';
 
 // Deeper lists and quotes would leave no width for their text.
 const MAX_NESTING_DEPTH = 4;
+const MAX_TABLE_COLUMNS = 6;
+
+const countHeaderCells = (source) => trim(source.split('\n', 1)[0], ['|', ' ']).split('|').length;
+
+// marked pads every row to the header's width, so a wide table could yield millions of cells.
+// A tokenizer override returns false to use the built-in rule, and undefined for no match.
+const parser = new Marked({
+    tokenizer: {
+        table: (source) => (countHeaderCells(source) > MAX_TABLE_COLUMNS ? undefined : false),
+    },
+});
 
 const MARKS_BY_TOKEN_TYPE = {
     strong: { isStrong: true },
@@ -75,7 +86,7 @@ const toBlocks = (tokens, depth) =>
  */
 export const parseMarkdown = (source) => {
     try {
-        return toBlocks(lexer(source), 0);
+        return toBlocks(parser.lexer(source), 0);
     } catch {
         // The lexer is recursive, and overflows the stack on thousands of nested markers.
         return [toPlainParagraph(source)];

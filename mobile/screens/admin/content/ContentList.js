@@ -5,15 +5,13 @@ import { v4 as createUuid } from 'uuid';
 import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
 import ItemList from '../../../components/ItemList.js';
-import ListRow from '../../../components/ListRow.js';
-import Pill from '../../../components/Pill.js';
-import Row from '../../../components/Row.js';
 import Screen from '../../../components/Screen.js';
 import { useContentQuery, useFocusRefetchOptions } from '../../../src/hooks/learning.js';
 import { usePullToRefresh } from '../../../src/hooks/usePullToRefresh.js';
 import { selectEditorBackups } from '../../../src/store/editorBackups.js';
 import OfflineBanner from '../../shared/OfflineBanner.js';
 import QueryBoundary from '../../shared/QueryBoundary.js';
+import ContentRow from './ContentRow.js';
 
 /** Unfinished work first: items that exist only as a backup on this phone, then drafts. */
 const listRows = (savedItems, backups) => {
@@ -38,20 +36,13 @@ const ContentList = ({ contentType }) => {
 
     const openEditor = (id) => navigation.navigate(editorRoute, { id });
     const renderItem = ({ item }) => (
-        <ListRow
+        <ContentRow
             {...getRowProps(item)}
             title={item.title.trim() || `Untitled ${noun}`}
+            isPublished={item.published}
+            hasBackup={item.hasBackup}
             onPress={() => openEditor(item.id)}
-        >
-            <Row isWrapping gap={4}>
-                {item.published ? (
-                    <Pill label="Published" tone="success" />
-                ) : (
-                    <Pill label="Draft" tone="soft" />
-                )}
-                {item.hasBackup && <Pill label="Unsaved changes" tone="warning" />}
-            </Row>
-        </ListRow>
+        />
     );
 
     return (

@@ -19,6 +19,11 @@ import {
 // The item was deleted or changed after the editor opened.
 const CONFLICT_STATUSES = [404, 409];
 
+const KEEP_BACKUP_PROMPT = {
+    message: 'This phone can keep your changes until you come back to them.',
+    keepLabel: 'Keep for later',
+};
+
 const describeSave = (noun, wasPublished, isPublished) => {
     if (wasPublished === isPublished) {
         return isPublished ? 'Changes saved' : 'Draft saved';
@@ -38,6 +43,7 @@ export const useContentEditor = ({ contentType, id }) => {
     const [openedItem] = useState(() => savedItems.find((item) => item.id === id));
     const [restoredBackup] = useState(() => selectEditorBackups(store.getState())[id]);
     const [hasUnsavedChanges, setHasUnsavedChanges] = useState(Boolean(restoredBackup));
+    const [isBackedUp, setIsBackedUp] = useState(true);
 
     const pickEditedFields = (item) => pick(item, Object.keys(blankValues));
     const unchangedValues = pickEditedFields(openedItem ?? blankValues);
@@ -46,8 +52,7 @@ export const useContentEditor = ({ contentType, id }) => {
 
     const clearBackup = () => store.dispatch(editorBackupCleared(id));
     const goBackUnguarded = useUnsavedChangesGuard(hasUnsavedChanges, {
-        message: 'This phone can keep your changes until you come back to them.',
-        keepLabel: 'Keep for later',
+        ...(isBackedUp && KEEP_BACKUP_PROMPT),
         onDiscard: clearBackup,
     });
     const closeEditor = (message) => {
@@ -91,6 +96,8 @@ export const useContentEditor = ({ contentType, id }) => {
         setHasUnsavedChanges(hasChanges);
         if (hasChanges) {
             store.dispatch(editorBackupSaved({ id, collection, revision, values }));
+            // The store refuses an oversize backup.
+            setIsBackedUp(selectEditorBackups(store.getState())[id]?.values === values);
         } else {
             clearBackup();
         }

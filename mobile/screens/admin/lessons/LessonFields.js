@@ -10,6 +10,7 @@ const LessonFields = ({ form }) => (
             name="title"
             label="Title"
             icon="text-outline"
+            isWrapping
             lengthLimit={LEARNING_LIMITS.titleLength}
         />
         <FormField control={form.control} name="topic" as={TopicField} />

@@ -25,6 +25,7 @@ const OptionRow = ({ control, name, index, isCorrect, isRemovable, onMarkCorrect
                 aria-label={`Answer ${letter}`}
                 placeholder={`Answer ${letter}`}
                 lengthLimit={LEARNING_LIMITS.optionLength}
+                isWrapping
                 style={styles.field}
             />
             <IconButton

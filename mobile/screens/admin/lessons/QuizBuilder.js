@@ -1,3 +1,4 @@
+import { cloneDeep } from 'es-toolkit';
 import { useFieldArray } from 'react-hook-form';
 import { LEARNING_LIMITS } from '../../../../common/rules/learningSchemas.js';
 import { createBlankQuestion } from '../../../../common/rules/lessons.js';
@@ -5,16 +6,30 @@ import AppText from '../../../components/AppText.js';
 import Button from '../../../components/Button.js';
 import Section from '../../../components/Section.js';
 import { useDialogs } from '../../../src/context/DialogHost.js';
+import { useToaster } from '../../../src/context/ToastHost.js';
 import QuestionCard from './QuestionCard.js';
 
 const { questionCount } = LEARNING_LIMITS;
 
 const QuizBuilder = ({ form }) => {
     const dialogs = useDialogs();
-    const { fields, append, move, remove, update } = useFieldArray({
+    const toaster = useToaster();
+    const { fields, append, insert, move, remove, update } = useFieldArray({
         control: form.control,
         name: 'quiz',
     });
+
+    const removeQuestion = (index) => {
+        const question = cloneDeep(form.getValues(`quiz.${index}`));
+        remove(index);
+        toaster.showUndo('Question removed', () => insert(index, question, { shouldFocus: false }));
+    };
+
+    const addQuestion = () => {
+        // An Undo after this could exceed the maximum question count.
+        toaster.dismiss();
+        append(createBlankQuestion());
+    };
 
     const showQuestionMenu = (index) =>
         dialogs.showMenu({
@@ -34,7 +49,7 @@ const QuizBuilder = ({ form }) => {
                     label: 'Remove question',
                     icon: 'trash-outline',
                     tone: 'danger',
-                    onPress: () => remove(index),
+                    onPress: () => removeQuestion(index),
                 },
             ],
         });
@@ -56,12 +71,7 @@ const QuizBuilder = ({ form }) => {
                 />
             ))}
             {fields.length < questionCount.max && (
-                <Button
-                    label="Add question"
-                    icon="add"
-                    variant="tinted"
-                    onPress={() => append(createBlankQuestion())}
-                />
+                <Button label="Add question" icon="add" variant="tinted" onPress={addQuestion} />
             )}
         </Section>
     );

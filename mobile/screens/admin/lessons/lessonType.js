@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { LEARNING_LIMITS, lessonSchema } from '../../../../common/rules/learningSchemas.js';
 import { STANDARD_TOPICS, createBlankQuestion } from '../../../../common/rules/lessons.js';
 import { ROUTES } from '../../../navigation/routes.js';
-import { formatReadingTime, getTopicTile } from '../../learn/lessons/lessonDisplay.js';
+import { getTopicTile } from '../../learn/lessons/lessonDisplay.js';
 import LessonFields from './LessonFields.js';
 import LessonPreview from './LessonPreview.js';
 
@@ -13,10 +13,7 @@ export const LESSON_TYPE = {
     listTitle: 'Manage lessons',
     icon: 'school-outline',
     editorRoute: ROUTES.lessonEditor,
-    getRowProps: ({ topic, body }) => ({
-        ...getTopicTile(topic),
-        subtitle: `${topic} · ${formatReadingTime(body)}`,
-    }),
+    getRowProps: ({ topic }) => ({ ...getTopicTile(topic), detail: topic }),
     schema: lessonSchema,
     blankValues: {
         title: '',

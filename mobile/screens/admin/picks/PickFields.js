@@ -17,6 +17,7 @@ const PickFields = ({ form: { control, setValue } }) => {
                 name="title"
                 label="Title"
                 icon="text-outline"
+                isWrapping
                 lengthLimit={LEARNING_LIMITS.titleLength}
             />
             <FormField

@@ -14,7 +14,7 @@ export const PICK_TYPE = {
     getRowProps: ({ paperUrl }) => ({
         icon: 'flask',
         tone: 'accent',
-        subtitle: parseHttpsUrl(paperUrl)?.host,
+        detail: parseHttpsUrl(paperUrl)?.host,
     }),
     schema: pickSchema,
     blankValues: { title: '', paperUrl: '', summary: '' },

@@ -11,7 +11,7 @@ const getTopic = ({ topic }) => topic;
 
 const renderTopic = ({ item }) => <TopicCard {...item} />;
 
-const LessonsPane = () => {
+const LessonsPane = ({ emptyAction }) => {
     const query = usePublishedLessons(useFocusRefetchOptions());
     const refreshControl = usePullToRefresh(query.refetch);
     return (
@@ -30,6 +30,7 @@ const LessonsPane = () => {
                             icon="school-outline"
                             title="No lessons yet"
                             message="They appear here when a club admin publishes them."
+                            action={emptyAction}
                         />
                     }
                 />

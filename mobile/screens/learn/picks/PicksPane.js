@@ -7,7 +7,7 @@ import PickCard from './PickCard.js';
 
 const renderPick = ({ item }) => <PickCard pick={item} />;
 
-const PicksPane = () => {
+const PicksPane = ({ emptyAction }) => {
     const query = usePublishedPicks(useFocusRefetchOptions());
     const refreshControl = usePullToRefresh(query.refetch);
     return (
@@ -22,6 +22,7 @@ const PicksPane = () => {
                             icon="flask-outline"
                             title="No club picks yet"
                             message="Short summaries of real research appear here when a club admin publishes them."
+                            action={emptyAction}
                         />
                     }
                 />
