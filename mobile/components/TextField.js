@@ -69,7 +69,11 @@ const TextField = ({
                     ]}
                     {...inputProps}
                 />
-                {unitLabel && <AppText tone="soft">{unitLabel}</AppText>}
+                {unitLabel && (
+                    <AppText tone="soft" style={styles.unit}>
+                        {unitLabel}
+                    </AppText>
+                )}
                 {action}
             </FieldBox>
         </FieldFrame>
@@ -86,6 +90,7 @@ const useStyles = createThemedStyles((palette) => ({
         fontSize: 16,
         color: palette.text,
     },
+    unit: { maxWidth: '55%', textAlign: 'right' },
     wrappingInput: { paddingVertical: 15 },
     multilineInput: { minHeight: 120, maxHeight: 260, paddingVertical: 14, verticalAlign: 'top' },
 }));

@@ -24,6 +24,7 @@ export const ROUTES = {
     // Fuel
     trends: 'Trends',
     water: 'Water',
+    foodSearch: 'FoodSearch',
 
     // Club
     post: 'Post',

@@ -2,6 +2,7 @@ import { seedAccounts } from './accounts.js';
 import { seedChallenges, seedEvents } from './activities.js';
 import { seedClub } from './club.js';
 import { seedFeed } from './feed.js';
+import { seedFood } from './food.js';
 import { seedTraining } from './training.js';
 import { seedLearning } from './learning.js';
 
@@ -11,6 +12,7 @@ export const SAMPLE_STEPS = {
     club: seedClub,
     feed: seedFeed,
     training: seedTraining,
+    food: seedFood,
     events: seedEvents,
     challenges: seedChallenges,
     learning: seedLearning,

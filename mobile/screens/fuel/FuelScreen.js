@@ -6,6 +6,7 @@ import { ROW_GAP } from '../../src/theme/index.js';
 import FirstSyncBanner from '../shared/sync/FirstSyncBanner.js';
 import SyncButton from '../shared/sync/SyncButton.js';
 import DateSwitcher from './DateSwitcher.js';
+import FoodDiary from './food/FoodDiary.js';
 import { useSelectedDay } from './useSelectedDay.js';
 import WaterCard from './water/WaterCard.js';
 
@@ -34,6 +35,7 @@ const FuelScreen = ({ navigation }) => {
             contentStyle={styles.content}
         >
             <WaterCard day={day} today={today} pastDay={pastDay} />
+            <FoodDiary day={day} pastDay={pastDay} />
         </Screen>
     );
 };

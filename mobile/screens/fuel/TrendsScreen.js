@@ -4,6 +4,8 @@ import Screen from '../../components/Screen.js';
 import { ROUTES, TABS } from '../../navigation/routes.js';
 import { useToday } from '../../src/hooks/useToday.js';
 import { ROW_GAP } from '../../src/theme/index.js';
+import { MACROS } from '../../src/theme/nutrients.js';
+import MacroTrendCard from './food/MacroTrendCard.js';
 import { toDayParams } from './useSelectedDay.js';
 import WaterTrendCard from './water/WaterTrendCard.js';
 
@@ -14,6 +16,9 @@ const TrendsScreen = ({ navigation }) => {
     return (
         <Screen title="Last 7 days" contentStyle={styles.content}>
             <WaterTrendCard today={today} onSelectDay={openDay} />
+            {MACROS.map((macro) => (
+                <MacroTrendCard key={macro.key} macro={macro} today={today} onSelectDay={openDay} />
+            ))}
             <AppText variant="meta" tone="faint" isCentered>
                 The dashed line is your target. Tap a bar to open that day.
             </AppText>

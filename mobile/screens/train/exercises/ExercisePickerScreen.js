@@ -2,13 +2,13 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EQUIPMENT_TYPES, MUSCLE_GROUPS } from '../../../../common/catalog/exercises.js';
 import { prepareExerciseSearch } from '../../../../common/catalog/search.js';
-import AppText from '../../../components/AppText.js';
 import BottomSheet from '../../../components/BottomSheet.js';
 import Button from '../../../components/Button.js';
 import Column from '../../../components/Column.js';
 import EmptyState from '../../../components/EmptyState.js';
 import IconButton from '../../../components/IconButton.js';
 import ItemList from '../../../components/ItemList.js';
+import ListHeading from '../../../components/ListHeading.js';
 import Notice from '../../../components/Notice.js';
 import Row from '../../../components/Row.js';
 import Screen from '../../../components/Screen.js';
@@ -54,9 +54,7 @@ const ExercisePickerScreen = ({ navigation }) => {
 
     const renderItem = ({ item }) =>
         item.heading ? (
-            <AppText variant="label" tone="faint" role="heading" style={styles.heading}>
-                {item.heading}
-            </AppText>
+            <ListHeading title={item.heading} />
         ) : (
             <PickerRow
                 exercise={item}
@@ -135,7 +133,6 @@ const ExercisePickerScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
     controls: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 6 },
-    heading: { paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 8 },
 });
 
 export default ExercisePickerScreen;
