@@ -2,44 +2,15 @@ import { v5 as deriveUuid } from 'uuid';
 import { deleteRecord, saveRecord } from '../../../mobile/src/store/logs/actions.js';
 import { selectRecord } from '../../../mobile/src/store/logs/selectors.js';
 import { selectHasWriteError } from '../../../mobile/src/store/status.js';
-import { createDrinkChange, createSessionChange } from '../../support/syncChanges.js';
 import { DAY_MS } from '../../support/testClock.js';
 import { controlNetwork, controlWrites } from './manualControls.js';
+import { createRecordData } from './recordData.js';
 
 const UNDELETABLE_TYPES = ['exercise', 'preferences'];
 const WAIT_DURATIONS_MS = [1, 300, 1000, 16_000];
 
-const NUTRIENTS = { kcal: 1, proteinG: 1, carbsG: 1, fatG: 1 };
-const EXERCISE_FIELDS = {
-    muscleGroup: 'Back',
-    equipment: 'Band',
-    measure: 'time',
-    archived: false,
-};
-
-// `serial` makes each version's data unique.
-const DATA_FACTORIES = {
-    session: (serial) => createSessionChange({ name: `#${serial}`, exercises: [] }).data,
-    routine: (serial) => ({ name: `#${serial}`, items: [] }),
-    exercise: (serial) => ({ name: `#${serial}`, ...EXERCISE_FIELDS }),
-    foodEntry: (grams) => ({
-        date: '2027-01-07',
-        meal: 'lunch',
-        foodId: 'f1',
-        grams,
-        ...NUTRIENTS,
-    }),
-    drink: (ml) => createDrinkChange({ ml }).data,
-    preferences: (bottleMl) => ({
-        units: 'metric',
-        bottleMl,
-        isRestTimerOn: true,
-        restSeconds: {},
-    }),
-};
-
 /**
- * What a schedule can do to one phone. Each step takes `{ index, type, count }`, all random.
+ * What a schedule can do to one phone. Each step takes `{ type, recordIndex, index, count }`, all random.
  * `run` is `{ simulation, model, recordKeys, deliveredRequests, countFault, versionCount }`.
  */
 export const createScheduleSteps = (run, phone, phoneIndex) => {
@@ -82,7 +53,7 @@ export const createScheduleSteps = (run, phone, phoneIndex) => {
 
     const saveNewVersion = (key) => {
         run.versionCount += 1;
-        changeRecord(key, DATA_FACTORIES[key.type](run.versionCount));
+        changeRecord(key, createRecordData(key.type, run.versionCount));
     };
 
     const pickVisibleKey = (keys, index) => {
@@ -102,6 +73,34 @@ export const createScheduleSteps = (run, phone, phoneIndex) => {
         }
     };
 
+    const editVisibleRecord = ({ recordIndex }) => {
+        const key = pickVisibleKey(recordKeys, recordIndex);
+        return key && saveNewVersion(key);
+    };
+
+    const deleteVisibleRecord = ({ recordIndex }) => {
+        const keys = recordKeys.filter(({ type }) => !UNDELETABLE_TYPES.includes(type));
+        const key = pickVisibleKey(keys, recordIndex);
+        return key && changeRecord(key, null);
+    };
+
+    /** Runs a sync for up to `count` messages, leaving older ones in the network. */
+    const runSync = async ({ count }) => {
+        const firstIndex = network.exchanges.length;
+        phone.getMember().syncScheduler.syncNow();
+        await advanceTime(0);
+        for (let total = 0; total < count && network.exchanges[firstIndex]; total += 1) {
+            await network.forwardMessage(firstIndex);
+            await advanceTime(0);
+        }
+    };
+
+    const changeDuringSync = async (makeChange, step) => {
+        await runSync({ count: 1 });
+        makeChange(step);
+        await network.forwardMessage(network.exchanges.length - 1);
+    };
+
     return {
         createRecord: ({ type }) => {
             // Ids decide which rows are written, so they must repeat for a seed.
@@ -112,15 +111,10 @@ export const createScheduleSteps = (run, phone, phoneIndex) => {
             recordKeys.push({ type, id });
             saveNewVersion({ type, id });
         },
-        editRecord: ({ index }) => {
-            const key = pickVisibleKey(recordKeys, index);
-            return key && saveNewVersion(key);
-        },
-        deleteRecord: ({ index }) => {
-            const keys = recordKeys.filter(({ type }) => !UNDELETABLE_TYPES.includes(type));
-            const key = pickVisibleKey(keys, index);
-            return key && changeRecord(key, null);
-        },
+        editRecord: editVisibleRecord,
+        deleteRecord: deleteVisibleRecord,
+        editDuringSync: (step) => changeDuringSync(editVisibleRecord, step),
+        deleteDuringSync: (step) => changeDuringSync(deleteVisibleRecord, step),
         skewClock: ({ index }) => {
             clockOffsetMs = ((index % 3) - 1) * DAY_MS;
         },
@@ -137,16 +131,7 @@ export const createScheduleSteps = (run, phone, phoneIndex) => {
             countFault('repeated request', pushes.length > 0);
             return pushes.length > 0 && deliverRequest(pushes[index % pushes.length]);
         },
-        /** Runs a sync for up to `count` messages, leaving older ones in the network. */
-        runSync: async ({ count }) => {
-            const firstIndex = network.exchanges.length;
-            phone.getMember().syncScheduler.syncNow();
-            await advanceTime(0);
-            for (let total = 0; total < count && network.exchanges[firstIndex]; total += 1) {
-                await network.forwardMessage(firstIndex);
-                await advanceTime(0);
-            }
-        },
+        runSync,
 
         completeWrites,
         failWrite: ({ index }) => {
