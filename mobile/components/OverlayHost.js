@@ -1,4 +1,4 @@
-import { Fragment, createContext, useState } from 'react';
+import { createContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export const OverlayContext = createContext(null);
@@ -15,13 +15,20 @@ const OverlayHost = ({ children }) => {
             <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>
                 {children}
             </View>
-            {overlays.map(([id, element]) => (
-                <Fragment key={id}>{element}</Fragment>
+            {overlays.map(([id, element], index) => (
+                <View
+                    key={id}
+                    aria-hidden={index < overlays.length - 1}
+                    collapsable={false}
+                    style={[StyleSheet.absoluteFill, styles.overlay]}
+                >
+                    {element}
+                </View>
             ))}
         </OverlayContext>
     );
 };
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({ content: { flex: 1 }, overlay: { pointerEvents: 'box-none' } });
 
 export default OverlayHost;
