@@ -1,12 +1,21 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import Notice from '../../components/Notice.js';
 import { selectHasWriteError } from '../../src/store/status.js';
 
+const TITLE = "Can't save to this phone";
+
 const WriteErrorBanner = () => {
     const hasWriteError = useSelector(selectHasWriteError);
     const insets = useSafeAreaInsets();
+    // VoiceOver has no live regions.
+    useEffect(() => {
+        if (hasWriteError) {
+            AccessibilityInfo.announceForAccessibility(TITLE);
+        }
+    }, [hasWriteError]);
     if (!hasWriteError) {
         return null;
     }
@@ -16,7 +25,7 @@ const WriteErrorBanner = () => {
                 isBanner
                 tone="danger"
                 icon="warning"
-                title="Can't save to this phone"
+                title={TITLE}
                 message="It may be full. Free up some space and keep Chalkbell open. We'll keep trying."
             />
         </View>

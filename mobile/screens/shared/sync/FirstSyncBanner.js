@@ -29,7 +29,7 @@ const FirstSyncBanner = () => {
                         ? "Your history will arrive when you're online"
                         : formatProgress(receivedCount)
                 }
-                message="You can keep logging while you wait."
+                message="You can log while you wait."
             />
         )
     );

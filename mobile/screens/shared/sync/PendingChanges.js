@@ -29,6 +29,7 @@ const PendingCountList = () => (
                 <GroupedRow
                     key={type}
                     icon={RECORD_TYPE_LABELS[type].icon}
+                    tone={RECORD_TYPE_LABELS[type].tone}
                     title={RECORD_TYPE_LABELS[type].plural}
                     value={formatNumber(count)}
                 />

@@ -17,7 +17,7 @@ const SyncSheet = ({ onClose }) => {
                 <Notice
                     tone={isOffline ? 'accent' : 'warning'}
                     title={!isOffline && `The last try ended with: ${errorMessage}`}
-                    message="What you log is safe on this phone. Chalkbell keeps trying, and syncs it as soon as it can."
+                    message="Keep logging as usual. Your changes wait on this phone, and sync as soon as they can."
                 />
             )}
             <RetryButton />

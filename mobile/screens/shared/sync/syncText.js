@@ -12,8 +12,8 @@ export const RECORD_TYPE_LABELS = {
     session: { singular: 'Session', plural: 'Sessions', icon: 'barbell-outline' },
     routine: { singular: 'Routine', plural: 'Routines', icon: 'list-outline' },
     exercise: { singular: 'Exercise', plural: 'Your own exercises', icon: 'body-outline' },
-    foodEntry: { singular: 'Food', plural: 'Foods', icon: 'restaurant-outline' },
-    drink: { singular: 'Water', plural: 'Drinks', icon: 'water-outline' },
+    foodEntry: { singular: 'Food', plural: 'Foods', icon: 'restaurant-outline', tone: 'success' },
+    drink: { singular: 'Water', plural: 'Drinks', icon: 'water-outline', tone: 'accent' },
     preferences: { singular: 'Your settings', plural: 'Your settings', icon: 'options-outline' },
 };
 
@@ -24,16 +24,16 @@ const getRecordName = ({ type, record }, units) => {
     return type === 'foodEntry' ? getFood(record.foodId)?.name : record.name;
 };
 
-/** A `{ type, record }` queue entry as `{ icon, title, subtitle }`. */
+/** A `{ type, record }` queue entry as `{ icon, tone, title, subtitle }`. */
 export const describeEntry = (entry, { units, today }) => {
-    const { singular, icon } = RECORD_TYPE_LABELS[entry.type];
+    const { singular, icon, tone } = RECORD_TYPE_LABELS[entry.type];
     const { deleted, date } = entry.record;
     if (deleted) {
-        return { icon, title: singular, subtitle: 'Deleted' };
+        return { icon, tone, title: singular, subtitle: 'Deleted' };
     }
     const name = getRecordName(entry, units);
     const details = [name && singular, date && formatShortDay(date, today)];
-    return { icon, title: name || singular, subtitle: details.filter(Boolean).join(' · ') };
+    return { icon, tone, title: name || singular, subtitle: details.filter(Boolean).join(' · ') };
 };
 
 const describeStatus = (status, pendingCount, rejectedEntries) => {
@@ -48,7 +48,7 @@ const describeStatus = (status, pendingCount, rejectedEntries) => {
             return { icon: 'cloud-offline', tone: 'warning', title };
         }
         case 'failed':
-            return { icon: 'warning', tone: 'warning', title: "Sync isn't working just now" };
+            return { icon: 'warning', tone: 'warning', title: "Can't sync just now" };
         case 'firstSync':
             return { icon: 'cloud-download', tone: 'accent', title: 'Getting your history' };
         case 'pending':
