@@ -25,6 +25,18 @@ const openUsedPhone = async () => {
     return phone;
 };
 
+/** Deletes the account on the server, while the phone sees only a dead network afterwards. */
+const deleteWithLostResponse = (phone) => {
+    phone.transport = (request) => {
+        if (request.method !== 'DELETE') {
+            return simulation.server.handleRequest(request);
+        }
+        phone.transport = dropRequest;
+        return simulation.dropResponse(request);
+    };
+    return assert.rejects(phone.runtime.deleteAccount(), { isOffline: true });
+};
+
 test('launching offline keeps the member signed in, with everything they had', async () => {
     const phone = await openUsedPhone();
     await phone.launch();
@@ -154,6 +166,36 @@ test('two sign-ins at once open one store', async () => {
     await simulation.advanceTime(0);
 
     assert.equal(phone.requests.filter(({ url }) => url === '/sync').length, 1);
+});
+
+test('deleting the account removes every row, and the queue recreates nothing', async () => {
+    const phone = await openUsedPhone();
+    phone.transport = simulation.server.handleRequest;
+    await phone.runtime.deleteAccount();
+    await simulation.advanceTime(60_000);
+
+    assert.equal(getSignOutReason(phone), 'deleted');
+    assert.deepEqual(phone.listRowKeys(/^member/), []);
+    assert.deepEqual(simulation.server.tables.records, []);
+});
+
+test('a deletion whose response was lost ends in a full wipe, even after a restart', async () => {
+    const phone = await openUsedPhone();
+    await deleteWithLostResponse(phone);
+    await phone.launch();
+    await phone.sync();
+
+    assert.equal(getSignOutReason(phone), 'deleted');
+    assert.deepEqual(phone.listRowKeys(/^member/), []);
+});
+
+test('repeating a deletion whose response was lost succeeds', async () => {
+    const phone = await openUsedPhone();
+    await deleteWithLostResponse(phone);
+    await simulation.advanceTime(0);
+    phone.transport = simulation.server.handleRequest;
+    await phone.runtime.deleteAccount();
+    assert.equal(getSignOutReason(phone), 'deleted');
 });
 
 test('a deletion with a revoked token is not reported as done', async () => {
