@@ -39,4 +39,5 @@ export const BUNDLE_CASES = {
     Markdown: () =>
         parseMarkdown('## Rest\n\n1. “**Sleep**” _well_: [why](https://journal.example)'),
     chart: () => renderChartSvg(CHART_OPTION, { width: 320, height: 180 }),
+    Markdown: () => parseMarkdown('## Warm up\n\n- **Start** [light](https://example.org/guide)'),
 };
