@@ -26,6 +26,7 @@ const sendThroughTransport = async (transport, config) => {
     const request = {
         method: config.method.toUpperCase(),
         url: config.url,
+        query: { ...config.params },
         headers: { authorization: config.headers.get('Authorization') },
         body: config.data && JSON.parse(config.data),
     };
