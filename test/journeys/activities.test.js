@@ -7,6 +7,7 @@ import { createSessionChange } from '../support/syncChanges.js';
 import { DAY_MS } from '../support/testClock.js';
 import { fillField, getButton, tapButton, tapTab, waitForText } from './support/controls.js';
 import { setUpJourney } from './support/journey.js';
+import { logBenchPressSession } from './support/training.js';
 
 const journey = setUpJourney();
 
@@ -57,6 +58,24 @@ test('C1: a US phone in Los Angeles starts a new leaderboard week on Monday', as
     await waitForText(phone.page, 'Sessions · 11 Jan to 17 Jan');
     assert.equal(
         await getLeaderboardRows(phone.page).getAttribute('aria-label'),
+        'Rank 1, Sam Carter (you), 1 session',
+    );
+});
+
+test('S1: a session that syncs late, and twice, adds 1 to the leaderboard in view', async () => {
+    const phone = await journey.openSignedInPhone();
+    const { page } = phone;
+    await page.route('**/api/sync', async (route) => {
+        if (route.request().postDataJSON().changes.length > 0) {
+            await waitForText(page, 'Nobody is on the board yet');
+            await route.fetch();
+        }
+        await route.continue();
+    });
+    await logBenchPressSession(page);
+    await openPane(phone, 'Leaderboard');
+    assert.equal(
+        await getLeaderboardRows(page).getAttribute('aria-label'),
         'Rank 1, Sam Carter (you), 1 session',
     );
 });

@@ -63,17 +63,6 @@ test('an admin renames a whole series from the feed, then deletes one week of it
     expect(items.map(({ title }) => title)).toEqual(['Circuits', 'Circuits']);
 });
 
-test('the leaderboard in view counts a session as soon as the phone has synced', async () => {
-    const { member, services } = await app.launchSignedIn();
-    await pressControl('tab', 'Club');
-    await pressControl('tab', 'Leaderboard');
-    await screen.findByText('Nobody is on the board yet');
-    await logSessionToday(member);
-    services.connectivity.emit(true);
-
-    expect(await screen.findByText('1 session')).toBeOnTheScreen();
-});
-
 test("the calendar's switch schedules 15 reminders, and cancels them when turned off", async () => {
     const { services } = await app.launchSignedIn(await createAdminWithSeries(20));
     const setReminders = async (isOn) =>
