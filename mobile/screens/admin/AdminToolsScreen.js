@@ -36,14 +36,14 @@ const LEARN_TOOLS = [
     {
         title: 'Lessons',
         subtitle: 'Write lessons and their quick checks',
-        icon: 'school',
+        icon: 'school-outline',
         tone: 'brand',
         routeName: ROUTES.manageLessons,
     },
     {
         title: 'Club picks',
         subtitle: 'Sum up research and link to it',
-        icon: 'flask',
+        icon: 'flask-outline',
         tone: 'accent',
         routeName: ROUTES.managePicks,
     },

@@ -6,22 +6,22 @@ import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { useDropOlderPages, useFeedQuery } from '../../../src/hooks/posts.js';
-import { useClubQueryKey } from '../../../src/hooks/useClubQueryKey.js';
 import { selectIsAdmin } from '../../../src/store/account.js';
 import { selectIsOffline } from '../../../src/store/status.js';
 import { ROW_GAP } from '../../../src/theme/index.js';
-import FeedHeader from './FeedHeader.js';
+import NextEventCard from '../calendar/NextEventCard.js';
 import PagedList from './PagedList.js';
 import PostCard from './PostCard.js';
 
 const FeedPane = () => {
     const navigation = useNavigation();
     const queryClient = useQueryClient();
-    const clubQueryKey = useClubQueryKey();
     const isAdmin = useSelector(selectIsAdmin);
     const isOffline = useSelector(selectIsOffline);
     const feedQuery = useFeedQuery();
     const dropOlderPages = useDropOlderPages();
+    // Also the next event and the account, whose role may have changed.
+    const refetchAllQueries = () => queryClient.invalidateQueries();
 
     const composeAction = isAdmin && {
         label: 'Write an announcement',
@@ -33,13 +33,13 @@ const FeedPane = () => {
     return (
         <PagedList
             query={feedQuery}
-            onRefresh={() => queryClient.invalidateQueries({ queryKey: clubQueryKey })}
+            onRefresh={refetchAllQueries}
             onStartReached={
                 feedQuery.isFetchedAfterMount && !isOffline ? dropOlderPages : undefined
             }
             ListHeaderComponent={
                 <>
-                    <FeedHeader />
+                    <NextEventCard />
                     {composeAction && feedQuery.data?.length > 0 && (
                         <Button variant="tinted" style={styles.composeButton} {...composeAction} />
                     )}
