@@ -3,6 +3,7 @@ import { FOODS } from '../../common/catalog/foods.js';
 import { findExercises, findFoods } from '../../common/catalog/search.js';
 import { createProfileSchema } from '../../common/rules/accountSchemas.js';
 import { getWeekStart } from '../../common/rules/days.js';
+import { generateCsvParts } from '../../common/rules/export/csv.js';
 import { emailSchema, toFieldErrors } from '../../common/rules/fieldSchemas.js';
 import { computeTargets } from '../../common/rules/targets.js';
 import { renderChartSvg } from '../../mobile/src/utils/chartRenderer.js';
@@ -38,6 +39,10 @@ export const BUNDLE_CASES = {
     'week start': () => getWeekStart('2026-03-01'),
     Markdown: () =>
         parseMarkdown('## Rest\n\n1. “**Sleep**” _well_: [why](https://journal.example)'),
+    'CSV export': () =>
+        [...generateCsvParts({ user: {}, records: { preferences: [] } }, 'water')].map(
+            ({ text }) => text ?? '',
+        ),
     chart: () => renderChartSvg(CHART_OPTION, { width: 320, height: 180 }),
     Markdown: () => parseMarkdown('## Warm up\n\n- **Start** [light](https://example.org/guide)'),
 };

@@ -45,7 +45,7 @@ const EditProfileScreen = () => {
                 autoCorrect={false}
                 lengthLimit={ACCOUNT_LIMITS.displayNameLength.max}
             />
-            <Notice message="If you change anything below, all your targets are worked out again, even ones you set yourself." />
+            <Notice message="If you change any answer below except the units, all your targets are worked out again, even ones you set yourself." />
             <ProfileFields form={form} />
         </Screen>
     );

@@ -33,7 +33,7 @@ const ProfileHero = () => {
         >
             <Button
                 label="Edit profile"
-                icon="pencil-outline"
+                icon="create-outline"
                 isCompact
                 onPress={() => navigation.navigate(ROUTES.editProfile)}
                 style={styles.editButton}

@@ -3,6 +3,7 @@ import { GRAM } from '../../../common/rules/units.js';
 import AppText from '../../components/AppText.js';
 import Column from '../../components/Column.js';
 import GroupedRow from '../../components/GroupedRow.js';
+import Notice from '../../components/Notice.js';
 import RowGroup from '../../components/RowGroup.js';
 import { selectTargets } from '../../src/store/account.js';
 import { selectUnits } from '../../src/store/preferences.js';
@@ -32,6 +33,7 @@ const TargetsSummary = () => {
             <AppText variant="meta" tone="faint" isCentered>
                 Energy: about {formatNumber(targets.kcal)} kcal
             </AppText>
+            <Notice message="These are estimates, not limits. The formula was made for adults, and a growing body often needs more." />
         </Column>
     );
 };

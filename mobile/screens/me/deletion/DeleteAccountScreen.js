@@ -42,7 +42,7 @@ const DeleteAccountScreen = ({ navigation }) => {
                 icon="trash-outline"
                 tone="danger"
                 title="This can't be undone"
-                message="Your data is deleted from your school's server and from this phone."
+                message="Your data will be deleted from your school's server and from this phone."
             />
             <ListRow
                 icon="download-outline"

@@ -1,5 +1,4 @@
 import Button from '../../../components/Button.js';
-import Notice from '../../../components/Notice.js';
 import Screen from '../../../components/Screen.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import TargetsSummary from '../../shared/TargetsSummary.js';
@@ -10,11 +9,10 @@ const TargetsScreen = ({ navigation }) => (
         <TargetsSummary />
         <Button
             label="Edit targets"
-            icon="pencil-outline"
+            icon="create-outline"
             variant="tinted"
             onPress={() => navigation.navigate(ROUTES.editTargets)}
         />
-        <Notice message="These are estimates, not limits. The formula was made for adults, and a growing body often needs more." />
         <FormulaExplanation />
     </Screen>
 );

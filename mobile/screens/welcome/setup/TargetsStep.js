@@ -1,6 +1,5 @@
 import { useDispatch } from 'react-redux';
 import Button from '../../../components/Button.js';
-import Notice from '../../../components/Notice.js';
 import { localSetupStepChanged } from '../../../src/store/account.js';
 import TargetsSummary from '../../shared/TargetsSummary.js';
 import SetupStepScreen from './SetupStepScreen.js';
@@ -21,7 +20,6 @@ const TargetsStep = () => {
             }
         >
             <TargetsSummary />
-            <Notice message="These are estimates, not limits. The formula was made for adults, and a growing body often needs more." />
         </SetupStepScreen>
     );
 };
