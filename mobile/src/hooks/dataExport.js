@@ -48,7 +48,7 @@ export const useFileExport = (summary) => {
                 signal,
                 onProgress: setState,
             });
-            setState(result.isShared ? { stage: 'done', ...result } : IDLE_STATE);
+            setState({ stage: result.isShared ? 'done' : 'idle', ...result });
         } catch (error) {
             setState(signal.aborted ? IDLE_STATE : { stage: 'failed', message: error.message });
         } finally {

@@ -52,7 +52,7 @@ const ExportScreen = () => {
                 />
             )}
             <ExportContents clubRecordCounts={summary?.counts} />
-            <SpreadsheetRows disabled={isRunning} onExport={startExport} />
+            <SpreadsheetRows onExport={startExport} />
             <AppText variant="meta" tone="faint" isCentered>
                 Your file also holds your email, age, height and weight. Only share it with people
                 you trust.

@@ -8,12 +8,11 @@ const ROW_PROPS_BY_TABLE = {
     food: { icon: 'restaurant-outline', tone: 'success', title: 'Food as a spreadsheet' },
 };
 
-const SpreadsheetRows = ({ disabled, onExport }) => (
+const SpreadsheetRows = ({ onExport }) => (
     <RowGroup label="CSV files">
         {Object.entries(ROW_PROPS_BY_TABLE).map(([tableName, rowProps]) => (
             <GroupedRow
                 key={tableName}
-                disabled={disabled}
                 trailing={<Icon name="share-outline" tone="accent" />}
                 onPress={() => onExport(tableName)}
                 {...rowProps}
