@@ -173,3 +173,20 @@ describe("the size of a club's lessons", () => {
         assert.ok(Buffer.byteLength(JSON.stringify(await admin.api.get('/lessons'))) < 1_000_000);
     });
 });
+
+describe('exported lesson progress', () => {
+    it('keeps its title after the lesson is deleted and the member leaves', async () => {
+        await createClub(servers.PostgreSQL);
+        const { id } = await admin.api.post('/lessons', buildLesson());
+        await member.api.post(`/lessons/${id}/attempts`, { answers: [0, 0, 1] });
+        await admin.api.delete(`/lessons/${id}`);
+        await member.api.post('/clubs/leave', {});
+        const [progress] = (await member.api.get('/me/export')).lessonProgress;
+        assert.deepEqual(omit(progress, ['completedAt', 'userId']), {
+            lessonId: id,
+            lessonTitle: 'Stretching',
+            score: 2,
+            total: 3,
+        });
+    });
+});

@@ -74,6 +74,7 @@ test('an admin writes and publishes a lesson that a member then completes', asyn
     await tapRadio(page, 'Recovery');
     await tapButton(page, 'Publish');
     await waitForText(page, "Lesson text can't be empty.");
+    await getField(page, 'Lesson text').and(page.locator(':focus')).waitFor();
     await getQuestionCard(page, 3).getByText('Tick the right answer.').waitFor();
 
     await fillField(page, 'Lesson text', '## Go gently\n\nHold for **20 seconds**.');
@@ -124,6 +125,22 @@ test('the quiz builder saves added, removed and moved parts', async () => {
     ]);
     await getItemRow(page, 'Stretching').waitFor();
     assert.equal(await page.getByText('Unsaved changes').count(), 0);
+});
+
+test('publishing from the preview focuses a question that has no right answer', async () => {
+    const admin = await journey.createMember();
+    await admin.api.post(
+        '/lessons',
+        buildLesson({ quiz: buildQuiz([0, 0, null]), published: false }),
+    );
+    const { page } = await openLearnTab({ member: admin });
+    await tapButton(page, 'Manage lessons');
+    await getItemRow(page, 'Stretching').tap();
+    await tapButton(page, 'Preview');
+    await tapButton(page, 'Publish');
+
+    await waitForText(page, 'Tick the right answer.');
+    await getQuestionCard(page, 3).locator(':focus').waitFor();
 });
 
 test('a quiz finished offline survives a restart and an edit, and is saved on reconnect', async () => {

@@ -1,35 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import GroupedRow from '../../../components/GroupedRow.js';
-import Icon from '../../../components/Icon.js';
 import Row from '../../../components/Row.js';
 import { ROUTES } from '../../../navigation/routes.js';
-import { MAX_COMPACT_FONT_SCALE, createThemedStyles } from '../../../src/theme/index.js';
+import CircleMark from '../CircleMark.js';
 import { formatReadingTime } from './lessonDisplay.js';
 import ProgressPills from './ProgressPills.js';
 
 const LessonRow = ({ lesson, number }) => {
-    const styles = useStyles();
     const navigation = useNavigation();
-    const mark = (
-        <View aria-hidden style={[styles.mark, lesson.progress && styles.completedMark]}>
-            {lesson.progress ? (
-                <Icon name="checkmark" tone="onFill" size={18} />
-            ) : (
-                <AppText
-                    variant="metaStrong"
-                    tone="soft"
-                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                >
-                    {number}
-                </AppText>
-            )}
-        </View>
-    );
+    const markProps = lesson.progress
+        ? { icon: 'checkmark', fillTone: 'success' }
+        : { label: number };
     return (
         <GroupedRow
-            leading={mark}
+            leading={<CircleMark {...markProps} style={styles.mark} />}
             title={lesson.title}
             onPress={() => navigation.navigate(ROUTES.lesson, { lessonId: lesson.id })}
         >
@@ -43,19 +29,10 @@ const LessonRow = ({ lesson, number }) => {
     );
 };
 
-const useStyles = createThemedStyles((palette) => ({
+const styles = StyleSheet.create({
     // The margin centres the mark under the topic's tile.
-    mark: {
-        width: 30,
-        height: 30,
-        marginHorizontal: 6,
-        borderRadius: 15,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: palette.inset,
-    },
-    completedMark: { backgroundColor: palette.success },
+    mark: { marginHorizontal: 5 },
     details: { rowGap: 4 },
-}));
+});
 
 export default LessonRow;

@@ -15,18 +15,13 @@ const PickScreen = ({ route }) => {
         return <MissingContentScreen title="Club pick" query={query} />;
     }
     return (
-        <Screen
-            title="Club pick"
-            banner={<OfflineBanner />}
-            footer={
-                <Button
-                    label="Read paper"
-                    icon="document-text-outline"
-                    onPress={() => openLink(pick.paperUrl)}
-                />
-            }
-        >
+        <Screen title="Club pick" banner={<OfflineBanner />}>
             <PickArticle pick={pick} />
+            <Button
+                label="Read paper"
+                icon="document-text-outline"
+                onPress={() => openLink(pick.paperUrl)}
+            />
             <AdviceNote />
         </Screen>
     );

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Touchable from '../../../components/Touchable.js';
-import { MAX_COMPACT_FONT_SCALE, createThemedStyles } from '../../../src/theme/index.js';
+import { createThemedStyles } from '../../../src/theme/index.js';
+import CircleMark from '../CircleMark.js';
 import { getOptionLetter } from '../lessons/lessonDisplay.js';
 
 const AnswerOption = ({ index, label, isChosen, onPress }) => {
@@ -14,15 +14,7 @@ const AnswerOption = ({ index, label, isChosen, onPress }) => {
             onPress={onPress}
             style={[styles.option, isChosen && styles.chosenOption]}
         >
-            <View style={[styles.letter, isChosen && styles.chosenLetter]}>
-                <AppText
-                    variant="rowTitle"
-                    tone={isChosen ? 'onFill' : 'soft'}
-                    maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-                >
-                    {getOptionLetter(index)}
-                </AppText>
-            </View>
+            <CircleMark label={getOptionLetter(index)} fillTone={isChosen ? 'accent' : undefined} />
             <AppText variant="strong" style={styles.label}>
                 {label}
             </AppText>
@@ -42,15 +34,6 @@ const useStyles = createThemedStyles((palette) => ({
         backgroundColor: palette.card,
     },
     chosenOption: { borderColor: palette.accent, backgroundColor: palette.tints.accent },
-    letter: {
-        width: 34,
-        height: 34,
-        borderRadius: 17,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: palette.inset,
-    },
-    chosenLetter: { backgroundColor: palette.accent },
     label: { flex: 1 },
 }));
 
