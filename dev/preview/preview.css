@@ -145,3 +145,8 @@ body:has(.phone-frame) {
 textarea {
     field-sizing: content;
 }
+
+/* A phone detaches inactive tabs. Here they stay behind the active one, where focus could reach. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+    visibility: hidden;
+}
