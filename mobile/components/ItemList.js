@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, ROW_GAP } from '../src/theme/index.js';
+import ListCell from './ListCell.js';
 
 const FIXED_SCROLL_POSITION = { disabled: true };
 
@@ -12,6 +13,7 @@ const getItemId = (item) => item.id;
 const ItemList = ({ isFlush = false, ...listProps }) => (
     <FlashList
         keyExtractor={getItemId}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={isFlush ? undefined : Separator}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
