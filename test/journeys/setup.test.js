@@ -8,6 +8,7 @@ import {
     tapTab,
     waitForText,
 } from './support/controls.js';
+import { logFood } from './support/food.js';
 import { setUpJourney } from './support/journey.js';
 import { fillProfile, submitNewClub } from './support/signUp.js';
 
@@ -28,7 +29,7 @@ const openProfileStep = async () => {
 
 const isLoseDisabled = (page) => page.getByRole('option', { name: 'Lose' }).isDisabled();
 
-test('acceptance 1: a 16-year-old sees the targets of the formula, and no BMI', async () => {
+test('acceptance 1: a 16-year-old sees the targets, no calories on Fuel and no BMI', async () => {
     const { page } = await openProfileStep();
     await fillProfile(page, { age: 16, height: '170', weight: '60' });
     await page.getByRole('combobox', { name: 'Activity level' }).selectOption('3');
@@ -41,6 +42,12 @@ test('acceptance 1: a 16-year-old sees the targets of the formula, and no BMI', 
         assert.ok(screenText.includes(target), `Expected the screen to show ${target}`);
     }
     assert.doesNotMatch(screenText, /BMI/);
+
+    await tapButton(page, 'Start training');
+    await tapTab(page, 'Fuel');
+    await logFood(page, { foodName: 'Banana', grams: '100', mealName: 'breakfast' });
+    await waitForText(page, '1.1 g protein');
+    assert.doesNotMatch(await page.locator('body').innerText(), /kcal|calorie|BMI/i);
 });
 
 test('acceptance 2: the goal "lose" is disabled under 18', async () => {
