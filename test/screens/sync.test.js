@@ -87,10 +87,12 @@ test("a newer app's data asks for an update", async () => {
 test('a banner shows while storage cannot be written', async () => {
     const { services } = await app.launchSignedIn();
     await pressControl('tab', 'Fuel');
-    const setItem = jest.spyOn(services.storage, 'setItem').mockImplementation(failWrite);
+    const { setItem } = services.storage;
+    services.storage.setItem = (key, text) =>
+        key.includes('/queue/') ? failWrite() : setItem(key, text);
     await pressButton('+250 ml');
     expect(await screen.findByText("Can't save to this phone")).toBeOnTheScreen();
 
-    setItem.mockRestore();
+    services.storage.setItem = setItem;
     await waitFor(() => expect(screen.queryByText("Can't save to this phone")).toBeNull());
 });

@@ -156,8 +156,12 @@ test('a route that fails beside one that works causes no request loop', async ()
         request.url === '/sync' ? dropRequest() : respondSlowly(request),
     );
     const { queryClient, apiClient } = phone.getMember();
-    const queryOptions = { queryKey: ['account'], queryFn: () => fetchAccount(apiClient) };
-    new QueryObserver(queryClient, queryOptions).subscribe(noop);
+    // Two staggered queries, so that each one's success finds the other idle and refetches it.
+    for (const name of ['first', 'second']) {
+        const queryOptions = { queryKey: [name], queryFn: () => fetchAccount(apiClient) };
+        new QueryObserver(queryClient, queryOptions).subscribe(noop);
+        await simulation.advanceTime(100);
+    }
 
     await simulation.advanceTime(60_000);
     assert.ok(phone.requests.length < 80, `${phone.requests.length} requests in a minute`);
