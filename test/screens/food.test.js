@@ -41,6 +41,6 @@ test('Trends has seven labelled bars for each macro', async () => {
     await pressControl('tab', 'Fuel');
     await pressButton('Trends');
 
-    const name = /^(Protein|Carbs|Fat), .*: \d+ of \d+ g$/;
-    expect(await screen.findAllByRole('button', { name })).toHaveLength(21);
+    const barLabel = /^(Protein|Carbs|Fat), .*: \d+ of \d+ g$/;
+    expect(await screen.findAllByLabelText(barLabel)).toHaveLength(21);
 });
