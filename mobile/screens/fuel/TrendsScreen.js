@@ -20,7 +20,7 @@ const TrendsScreen = ({ navigation }) => {
                 <MacroTrendCard key={macro.key} macro={macro} today={today} onSelectDay={openDay} />
             ))}
             <AppText variant="meta" tone="faint" isCentered>
-                The dashed line is your target. Tap a bar to open that day.
+                Dashes mark your target. Tap a bar to open its day.
             </AppText>
         </Screen>
     );

@@ -6,7 +6,7 @@ import AppText from '../../../components/AppText.js';
 import Chart from '../../../components/Chart.js';
 import Column from '../../../components/Column.js';
 import Row from '../../../components/Row.js';
-import { usePalette } from '../../../src/theme/index.js';
+import { FONTS, usePalette } from '../../../src/theme/index.js';
 import { formatLongDay } from '../../../src/utils/dateFormat.js';
 import { formatNumber, formatQuantity } from '../../../src/utils/numberFormat.js';
 import { buildTrendOption } from './buildTrendOption.js';
@@ -19,6 +19,7 @@ const BarLabel = (textProps) => (
         variant="caption"
         isCentered
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
         {...textProps}
     />
 );
@@ -29,7 +30,7 @@ const TrendBars = ({ nutrient, unit, points, onSelectDay }) => {
     const today = points.at(-1).day;
     const barColor = palette[nutrient.tone];
     const option = useMemo(
-        () => buildTrendOption(points, { barColor, lineColor: palette.soft }),
+        () => buildTrendOption(points, { barColor, lineColor: palette.outline }),
         [points, barColor, palette],
     );
     const formatValue = (value) => formatNumber(toDisplayValue(value, unit, 0));
@@ -74,6 +75,8 @@ const TrendBars = ({ nutrient, unit, points, onSelectDay }) => {
 const styles = StyleSheet.create({
     // Extends into the card's padding, to widen the seven touch targets.
     plot: { marginHorizontal: -10 },
+    // Narrow, and allowed past its column, so that large text neither wraps nor collides.
+    label: { fontFamily: FONTS.regular, letterSpacing: -0.5, marginHorizontal: -4 },
     dayButton: { flex: 1, alignSelf: 'stretch', borderRadius: 8 },
 });
 

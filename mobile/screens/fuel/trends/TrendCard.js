@@ -5,7 +5,6 @@ import Card from '../../../components/Card.js';
 import Column from '../../../components/Column.js';
 import IconTile from '../../../components/IconTile.js';
 import Row from '../../../components/Row.js';
-import { MAX_COMPACT_FONT_SCALE } from '../../../src/theme/index.js';
 import { formatCount, formatQuantity } from '../../../src/utils/numberFormat.js';
 import TrendBars from './TrendBars.js';
 
@@ -28,9 +27,9 @@ const TrendCard = ({ nutrient, unit, points, onSelectDay }) => {
     const average = meanBy(loggedPoints, ({ value }) => value);
     return (
         <Card>
-            <Row gap={12}>
+            <Row gap={12} isWrapping>
                 <IconTile icon={nutrient.icon} tone={nutrient.tone} />
-                <Column isFlexible>
+                <Column>
                     <AppText variant="rowTitle" role="heading">
                         {nutrient.label}
                     </AppText>
@@ -40,9 +39,7 @@ const TrendCard = ({ nutrient, unit, points, onSelectDay }) => {
                 </Column>
                 {loggedPoints.length > 0 && (
                     <Column accessible style={styles.average}>
-                        <AppText variant="stat" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-                            {formatQuantity(average, unit, 0)}
-                        </AppText>
+                        <AppText variant="barTitle">{formatQuantity(average, unit, 0)}</AppText>
                         <AppText variant="label" tone="faint">
                             Average
                         </AppText>
@@ -57,6 +54,6 @@ const TrendCard = ({ nutrient, unit, points, onSelectDay }) => {
     );
 };
 
-const styles = StyleSheet.create({ average: { alignItems: 'flex-end' } });
+const styles = StyleSheet.create({ average: { flexGrow: 1, alignItems: 'flex-end' } });
 
 export default TrendCard;

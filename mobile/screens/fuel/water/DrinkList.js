@@ -70,7 +70,7 @@ const DrinkList = ({ drinks, pastDay }) => {
                         icon="water-outline"
                         tone={WATER.tone}
                         title={`No drinks logged ${pastDay ? 'on this day' : 'today'}`}
-                        message="Add one and it shows up here with its time."
+                        message="Each drink you add shows up here."
                     />
                 </Card>
             )}

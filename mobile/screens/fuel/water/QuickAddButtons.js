@@ -33,7 +33,7 @@ const QuickAddButtons = ({ pastDay, canSubtract }) => {
     };
 
     return (
-        <Row style={styles.row}>
+        <Row isWrapping>
             <Button
                 label={`−${formatVolume(stepMl, unit)}`}
                 variant="tinted"
@@ -61,8 +61,7 @@ const QuickAddButtons = ({ pastDay, canSubtract }) => {
 };
 
 const styles = StyleSheet.create({
-    row: { alignItems: 'stretch' },
-    button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
+    button: { flexGrow: 1, paddingHorizontal: 4 },
     mainButton: { flexGrow: 3 },
 });
 

@@ -7,7 +7,6 @@ import Card from '../../../components/Card.js';
 import Row from '../../../components/Row.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { useWaterDay } from '../../../src/hooks/water.js';
-import { formatCount } from '../../../src/utils/numberFormat.js';
 import DrinkSheet from './DrinkSheet.js';
 import ExcessNotice from './ExcessNotice.js';
 import QuickAddButtons from './QuickAddButtons.js';
@@ -31,7 +30,7 @@ const WaterCard = ({ day, today, pastDay }) => {
                     style={styles.link}
                 />
                 <Button
-                    label={drinkCount > 0 ? `See ${formatCount(drinkCount, 'drink')}` : 'Settings'}
+                    label={drinkCount > 0 ? `Drinks (${drinkCount})` : 'Settings'}
                     variant="plain"
                     onPress={() => navigation.navigate(ROUTES.water, { pastDay })}
                     style={styles.link}

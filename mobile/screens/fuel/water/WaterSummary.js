@@ -45,12 +45,12 @@ const WaterSummary = ({ waterDay, day, today }) => {
                 <Icon name={isTargetMet ? 'checkmark' : WATER.icon} size={32} tone={WATER.tone} />
             </Ring>
             <Column isFlexible accessible style={styles.figures}>
-                <Row style={styles.labelRow}>
+                <Row gap={6} isWrapping>
                     <AppText variant="label" tone="faint">
                         {WATER.label}
                     </AppText>
                     {isSyncDelayed && drinks.length > 0 && (
-                        <PendingBadge type="drink" id={drinks[0].id} />
+                        <PendingBadge type="drink" id={drinks[0].id} style={styles.badge} />
                     )}
                 </Row>
                 <Row isWrapping gap={0} style={styles.total}>
@@ -67,7 +67,8 @@ const WaterSummary = ({ waterDay, day, today }) => {
 
 const styles = StyleSheet.create({
     figures: { alignItems: 'flex-start' },
-    labelRow: { minHeight: 23 },
+    // The badge adds no height, so the buttons below stay still when it appears.
+    badge: { marginVertical: -4 },
     total: { alignItems: 'baseline', gap: 6, rowGap: 0, marginBottom: 2 },
 });
 
