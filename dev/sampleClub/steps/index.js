@@ -5,6 +5,7 @@ import { seedFeed } from './feed.js';
 import { seedFood } from './food.js';
 import { seedTraining } from './training.js';
 import { seedLearning } from './learning.js';
+import { seedWater } from './water.js';
 
 /** Steps run in this order. The database records each key, so a renamed step runs again. */
 export const SAMPLE_STEPS = {
@@ -16,4 +17,5 @@ export const SAMPLE_STEPS = {
     events: seedEvents,
     challenges: seedChallenges,
     learning: seedLearning,
+    water: seedWater,
 };
