@@ -60,7 +60,7 @@ const playWaterScene = async ({ openSignedInPhone, capture }) => {
     await capture(phone, 'drink-sheet');
     await fillField(page, 'Amount', '1750');
     await tapButton(page, 'Add drink');
-    await tapButton(page, 'See 5 drinks');
+    await tapButton(page, 'Drinks (5)');
     await capture(phone, 'drinks');
     await phone.goOnline();
 
