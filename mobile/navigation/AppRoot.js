@@ -1,8 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import { StatusBar, StyleSheet, View, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import StorageErrorScreen from '../screens/welcome/StorageErrorScreen.js';
-import { useAppRuntime, useDevice } from '../src/context/RuntimeContext.js';
-import { PALETTES, PaletteContext } from '../src/theme/index.js';
+import { useAppRuntime } from '../src/context/RuntimeContext.js';
+import { useThemePalette } from '../src/hooks/useThemePalette.js';
+import { PaletteContext } from '../src/theme/index.js';
 import MemberRoot from './MemberRoot.js';
 import WelcomeStack from './WelcomeStack.js';
 
@@ -10,9 +11,7 @@ import WelcomeStack from './WelcomeStack.js';
 const AppRoot = () => {
     const runtime = useAppRuntime();
     const { status, error, member } = useSyncExternalStore(runtime.subscribe, runtime.getSnapshot);
-    const [device] = useDevice();
-    const systemScheme = useColorScheme();
-    const palette = PALETTES[device?.theme] ?? PALETTES[systemScheme] ?? PALETTES.light;
+    const palette = useThemePalette();
 
     return (
         <PaletteContext value={palette}>

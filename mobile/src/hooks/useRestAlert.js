@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices } from '../context/ServicesContext.js';
@@ -21,15 +22,14 @@ export const useRestAlert = () => {
     const askForPermission = useEffectEvent(requestPermission);
 
     useEffect(() => {
-        if (fireAt === undefined) {
-            notifier.cancel(REST_ALERT.id);
+        // A failed call is ignored: the countdown on screen does not depend on the alert.
+        if (fireAt === undefined || fireAt <= Date.now()) {
+            notifier.cancel(REST_ALERT.id).catch(noop);
         } else if (permission === 'undetermined') {
             // The first rest is the moment when the reason for asking is obvious.
-            askForPermission();
-        } else if (fireAt > Date.now()) {
-            notifier.schedule({ ...REST_ALERT, fireAt });
-        } else {
-            notifier.cancel(REST_ALERT.id);
+            askForPermission().catch(noop);
+        } else if (permission === 'granted') {
+            notifier.schedule({ ...REST_ALERT, fireAt }).catch(noop);
         }
     }, [notifier, fireAt, permission]);
 };

@@ -11,5 +11,6 @@ export const renderChartSvg = (option, { width, height }) => {
     chart.setOption({ animation: false, textStyle: { fontFamily: FONTS.regular }, ...option });
     const svg = chart.renderToSVGString();
     chart.dispose();
-    return svg;
+    // On a phone, react-native-svg reads alignment-baseline and ignores dominant-baseline.
+    return svg.replaceAll('dominant-baseline=', 'alignment-baseline=');
 };

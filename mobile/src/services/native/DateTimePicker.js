@@ -5,7 +5,7 @@ const DateTimePicker = ({ value, colorScheme, ...pickerProps }) => (
     <DateTimePickerModal
         {...pickerProps}
         date={value}
-        // On iOS the sheet and the wheels are themed separately. Android follows the system.
+        // On iOS the sheet and the wheels are themed separately.
         isDarkModeEnabled={colorScheme === 'dark'}
         themeVariant={colorScheme}
         confirmTextIOS="Done"
