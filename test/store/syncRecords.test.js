@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { range } from 'es-toolkit';
+import { createClub } from '../../mobile/src/api/clubs.js';
 import { requeueEntries } from '../../mobile/src/store/logs/actions.js';
 import { selectRecords, selectSyncState } from '../../mobile/src/store/logs/selectors.js';
 import { selectRejectedEntries, selectSyncStatus } from '../../mobile/src/store/syncStatus.js';
@@ -49,6 +50,8 @@ const discardRejectedChange = async (phone) => {
 
 test('S1: three taps on Finish, answered after 16 s, make one session', async () => {
     const phone = await simulation.openPhone();
+    const { apiClient } = phone.getMember();
+    await createClub(apiClient, { name: 'Northfield Fitness Club' });
     phone.transport = simulation.delayResponse(16_000);
     phone.dispatch(startSession());
     range(3).forEach(() => phone.dispatch(finishSession(new Date().toISOString())));
@@ -60,6 +63,8 @@ test('S1: three taps on Finish, answered after 16 s, make one session', async ()
     assert.equal(simulation.server.listRecords(phone.user).length, 1);
     assert.equal(phone.listIds('session').length, 1);
     assert.equal(phone.select(selectSyncStatus), 'synced');
+    const { items } = await apiClient.get('/leaderboard', { params: { weekStart: '2027-01-04' } });
+    assert.equal(items[0].value, 1);
 });
 
 test('S3: sessions logged offline on two phones reach both, with all their sets', async () => {
