@@ -10,7 +10,7 @@ const openMeTab = async (member) => {
 };
 
 const setSwitch = async (name, isOn) =>
-    fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+    fireEvent(await screen.findByLabelText(name), 'valueChange', isOn);
 
 test('an under-18 is not offered calories', async () => {
     await openMeTab();
@@ -30,9 +30,11 @@ test('the leaderboard switch moves back when it cannot be saved', async () => {
     app.server.faults.dropRequests();
     await setSwitch('Hide me from leaderboards', true);
     await screen.findByText(/Check your connection/);
-    expect(
-        await screen.findByRole('switch', { name: 'Hide me from leaderboards', checked: false }),
-    ).toBeOnTheScreen();
+    await waitFor(() => {
+        // The native prop is `value` on iOS and `on` on Android.
+        const { value, on } = screen.getByLabelText('Hide me from leaderboards').props;
+        expect(value ?? on).toBe(false);
+    });
 });
 
 test('a new name leaves edited targets alone', async () => {
