@@ -7,7 +7,8 @@ const SwitchRow = ({ isOn, onChange, disabled, ...rowProps }) => {
     const control = (
         <View style={styles.control}>
             <Switch
-                aria-label={rowProps.title}
+                // Unlike View, the native Switch ignores aria-label.
+                accessibilityLabel={rowProps.title}
                 value={isOn}
                 onValueChange={onChange}
                 disabled={disabled}
