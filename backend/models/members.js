@@ -1,4 +1,4 @@
-import { assertCanChangeMember, chooseSuccessorId } from './membershipChecks.js';
+import { assertCanChangeMember, chooseSuccessorId, revokesOtherAdmin } from './membershipChecks.js';
 
 const MEMBER_COLUMNS = 'id, display_name AS "displayName", role';
 
@@ -12,6 +12,19 @@ const selectMembers = (queries, clubId) =>
 const lockMembers = async (transaction, clubId) => {
     await transaction.query('SELECT FROM clubs WHERE id = $1 FOR NO KEY UPDATE', [clubId]);
     return selectMembers(transaction, clubId);
+};
+
+/** Locks the club's members and checks `change`, which is `{ adminId, memberId, role? }`. */
+const beginMemberChange = async (transaction, clubId, change) => {
+    const members = await lockMembers(transaction, clubId);
+    assertCanChangeMember(members, change);
+    // Otherwise a reported admin could make themselves the only admin, then resolve the reports.
+    if (revokesOtherAdmin(members, change)) {
+        await transaction.query(
+            'UPDATE report_snapshots SET is_author_recused = true WHERE author_id = $1',
+            [change.adminId],
+        );
+    }
 };
 
 const saveRole = (transaction, userId, role) =>
@@ -68,15 +81,14 @@ export const createMemberModel = (database) => ({
 
     changeRole: ({ clubId, adminId, memberId, role }) =>
         database.runTransaction(async (transaction) => {
-            const members = await lockMembers(transaction, clubId);
-            assertCanChangeMember(members, { adminId, memberId, role });
+            await beginMemberChange(transaction, clubId, { adminId, memberId, role });
             return saveRole(transaction, memberId, role);
         }),
 
     /** Also sets `inviteCode`, so that the member can't rejoin with the code that they know. */
     expelMember: ({ clubId, adminId, memberId, inviteCode, shouldDeleteComments }) =>
         database.runTransaction(async (transaction) => {
-            assertCanChangeMember(await lockMembers(transaction, clubId), { adminId, memberId });
+            await beginMemberChange(transaction, clubId, { adminId, memberId });
             await clearMembership(transaction, memberId);
             await saveInviteCode(transaction, clubId, inviteCode);
             if (shouldDeleteComments) {

@@ -23,6 +23,12 @@ export const chooseSuccessorId = (members, { userId, successorId, isSuccessorReq
     return candidateIds[0];
 };
 
+/** Whether giving `role` to `memberId` or, without a role, removing them ends another's admin role. */
+export const revokesOtherAdmin = (members, { adminId, memberId, role }) =>
+    role !== 'admin' &&
+    memberId !== adminId &&
+    members.find(({ id }) => id === memberId).role === 'admin';
+
 /** Throws unless `adminId` may give `role` to `memberId` or, without a role, remove them. */
 export const assertCanChangeMember = (members, { adminId, memberId, role }) => {
     // A concurrent request may have demoted the caller since the route's guard ran.

@@ -89,7 +89,8 @@ export const createReportModel = (database) => ({
                     reports.reason, reports.note, snapshots.body AS "reportedBody",
                     snapshots.author_name AS "reportedName", targets.body AS "currentBody",
                     targets.hidden, authors.id AS "authorId", authors.display_name AS "authorName",
-                    posts.id AS "postId", posts.body AS "postBody"
+                    posts.id AS "postId", posts.body AS "postBody",
+                    snapshots.is_author_recused AS "isAuthorRecused"
              FROM entries
              LEFT JOIN reports ON reports.id = entries.report_id
              LEFT JOIN report_snapshots AS snapshots ON snapshots.report_id = entries.report_id

@@ -33,7 +33,11 @@ const toQueueItemView = (rows, { adminId, members }) => {
         reasons: reports.map(({ reason }) => reason),
         // A note is in the reporter's own words, which could identify them to the author.
         notes: authorId === adminId ? [] : listDistinct(reports, 'note'),
-        canResolve: canResolveReports(members, { adminId, authorId }),
+        canResolve: canResolveReports(members, {
+            adminId,
+            authorId,
+            isAuthorRecused: rows.some((row) => row.isAuthorRecused),
+        }),
     };
 };
 

@@ -11,9 +11,12 @@ export const isOnlyAdmin = (members, userId) => {
 export const needsSuccessor = (members, userId) =>
     members.length > 1 && isOnlyAdmin(members, userId);
 
-/** An admin resolves reports on their own post or comment only if no other admin could. */
-export const canResolveReports = (members, { adminId, authorId }) =>
-    adminId !== authorId || isOnlyAdmin(members, adminId);
+/**
+ * An admin resolves reports on their own post or comment only if no other admin could.
+ * `isAuthorRecused` means that they have demoted or removed another admin since a report.
+ */
+export const canResolveReports = (members, { adminId, authorId, isAuthorRecused }) =>
+    adminId !== authorId || (isOnlyAdmin(members, adminId) && !isAuthorRecused);
 
 /** `name` without letter case, accents, apostrophes, spaces or invisible characters. */
 export const normalizeName = (name) =>

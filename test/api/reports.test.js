@@ -142,6 +142,26 @@ describeOnBothServers('reports', (server) => {
         assert.equal(await resolveItem(author, post, 'removed'), 200);
     });
 
+    for (const [verb, revokeAdmin] of [
+        ['demotes', () => setRole(admin, author, 'member')],
+        ['removes', () => admin.api.delete(`/members/${author.user.id}`)],
+    ]) {
+        it(`leaves a reported post to a new admin after its author ${verb} the other one`, async () => {
+            await setRole(admin, author, 'admin');
+            await sendReports([reporter], post);
+            await revokeAdmin();
+            assert.equal(await resolveItem(admin, post, 'kept'), 403);
+            await setRole(admin, readers[1], 'admin');
+            assert.equal(await resolveItem(readers[1], post, 'kept'), 200);
+        });
+    }
+
+    it('lets the only admin resolve reports on their own post after removing a member', async () => {
+        await sendReports([reporter], post);
+        await admin.api.delete(`/members/${author.user.id}`);
+        assert.equal(await resolveItem(admin, post, 'kept'), 200);
+    });
+
     it("keeps a reporter's note from the admin who is reported", async () => {
         await sendReports([reporter], post, { note: 'She said it to me at lunch too.' });
         assert.deepEqual((await readQueue())[0].notes, []);

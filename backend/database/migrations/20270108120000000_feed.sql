@@ -81,7 +81,9 @@ CREATE TABLE report_snapshots (
     report_id uuid PRIMARY KEY REFERENCES reports ON DELETE CASCADE,
     author_id uuid REFERENCES users ON DELETE CASCADE,
     author_name text,
-    body text NOT NULL
+    body text NOT NULL,
+    -- Set when the author demotes or removes another admin while the report is open.
+    is_author_recused boolean NOT NULL DEFAULT false
 );
 CREATE INDEX report_snapshots_author_id ON report_snapshots (author_id);
 

@@ -2,6 +2,7 @@ import { pick, remove, sortBy } from 'es-toolkit';
 import {
     assertCanChangeMember,
     chooseSuccessorId,
+    revokesOtherAdmin,
 } from '../../../backend/models/membershipChecks.js';
 import { findUserRow } from './users.js';
 
@@ -14,6 +15,18 @@ const selectMembers = (tables, clubId) =>
         tables.users.filter((user) => user.clubId === clubId),
         ['joinedClubAt'],
     ).map(toMember);
+
+const beginMemberChange = (tables, clubId, change) => {
+    const members = selectMembers(tables, clubId);
+    assertCanChangeMember(members, change);
+    if (revokesOtherAdmin(members, change)) {
+        for (const { snapshot } of tables.reports) {
+            if (snapshot?.authorId === change.adminId) {
+                snapshot.isAuthorRecused = true;
+            }
+        }
+    }
+};
 
 export const departFromClub = (tables, departure) => {
     const user = findUserRow(tables, departure.userId);
@@ -40,12 +53,12 @@ export const createMemberModel = (tables) => {
             departFromClub(tables, { ...departure, isSuccessorRequired: true }),
 
         changeRole: async ({ clubId, adminId, memberId, role }) => {
-            assertCanChangeMember(selectMembers(tables, clubId), { adminId, memberId, role });
+            beginMemberChange(tables, clubId, { adminId, memberId, role });
             return toMember(Object.assign(findUserRow(tables, memberId), { role }));
         },
 
         expelMember: async ({ clubId, adminId, memberId, inviteCode, shouldDeleteComments }) => {
-            assertCanChangeMember(selectMembers(tables, clubId), { adminId, memberId });
+            beginMemberChange(tables, clubId, { adminId, memberId });
             Object.assign(findUserRow(tables, memberId), NO_MEMBERSHIP);
             if (shouldDeleteComments) {
                 remove(

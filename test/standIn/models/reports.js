@@ -30,6 +30,7 @@ export const createReportModel = (tables) => {
             ...pick(entry, ['targetType', 'targetId', 'reason', 'note']),
             reportedBody: snapshot?.body,
             reportedName: snapshot?.authorName,
+            isAuthorRecused: snapshot?.isAuthorRecused,
             currentBody: target?.body ?? null,
             hidden: target?.hidden,
             authorId: author?.id ?? null,
