@@ -1,14 +1,13 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { constants as zlibConstants, createGunzip, createGzip } from 'node:zlib';
-import { Semaphore, mapValues, sumBy } from 'es-toolkit';
+import { mapValues, sumBy } from 'es-toolkit';
 import { toDay } from '../../common/rules/days.js';
 import { generateDocumentParts, getExportFileName } from '../../common/rules/export/document.js';
 import { createSignedOutError } from '../errors.js';
+import { createExportLimits } from '../security/exportLimits.js';
 import { toUserView } from '../views/accountViews.js';
 
-// Leaves most of the pool to other requests when a whole class exports at once.
-const MAX_CONCURRENT_EXPORTS = 2;
 const STALLED_CLIENT_TIMEOUT_MS = 60_000;
 // The phone stores the summary as one row, which must stay small.
 const SUMMARY_ROWS_PER_LIST = 100;
@@ -36,32 +35,30 @@ async function* generateDocument({ user, readBatches, ...snapshot }, now) {
 const compressChunks = (chunks) =>
     pipeline(chunks, createGzip({ level: zlibConstants.Z_BEST_SPEED }), (gzip) => gzip.toArray());
 
+const countBytes = (buffers) => sumBy(buffers, (buffer) => buffer.length);
+
 const sendCompressedBody = (request, response, buffers) => {
     const body = Readable.from(buffers);
     response.setTimeout(STALLED_CLIENT_TIMEOUT_MS).vary('Accept-Encoding');
     if (request.acceptsEncodings('gzip')) {
-        const byteCount = sumBy(buffers, (buffer) => buffer.length);
-        body.pipe(response.set({ 'Content-Encoding': 'gzip', 'Content-Length': byteCount }));
+        response.set({ 'Content-Encoding': 'gzip', 'Content-Length': countBytes(buffers) });
+        body.pipe(response);
     } else {
         body.pipe(createGunzip()).pipe(response);
     }
 };
 
 export const createExportController = ({ models, clock }) => {
-    const semaphore = new Semaphore(MAX_CONCURRENT_EXPORTS);
+    const { enqueueBuild, trackDownload } = createExportLimits();
 
     // The whole document is compressed before any of it is sent. A slow client then holds a small
     // buffer instead of a database connection, and a failure is still an error response.
-    const buildCompressedDocument = async (userId) => {
-        await semaphore.acquire();
-        try {
-            return await models.memberData.readSnapshot(userId, (snapshot) =>
+    const buildCompressedDocument = (userId) =>
+        enqueueBuild(() =>
+            models.memberData.readSnapshot(userId, (snapshot) =>
                 compressChunks(generateDocument(snapshot, clock.now())),
-            );
-        } finally {
-            semaphore.release();
-        }
-    };
+            ),
+        );
 
     return {
         sendExport: async (request, response) => {
@@ -69,6 +66,7 @@ export const createExportController = ({ models, clock }) => {
             if (!compressedDocument) {
                 throw createSignedOutError(request.epoch);
             }
+            trackDownload(response, countBytes(compressedDocument));
             response.attachment(getExportFileName(toDay(clock.now())));
             sendCompressedBody(request, response, compressedDocument);
         },
