@@ -13,6 +13,8 @@ export const LEARNING_LIMITS = {
     titleLength: 100,
     topicLength: 30,
     bodyLength: 10_000,
+    emphasisMarkCount: 500,
+    blockMarkersPerLine: 6,
     questionCount: { min: 3, max: 5 },
     questionLength: 200,
     optionCount: { min: 2, max: 5 },
@@ -24,7 +26,7 @@ export const LEARNING_LIMITS = {
     listBytes: 900_000,
 };
 
-const { questionCount, optionCount } = LEARNING_LIMITS;
+const { questionCount, optionCount, emphasisMarkCount, blockMarkersPerLine } = LEARNING_LIMITS;
 const MAX_REVISION = 2 ** 31 - 1;
 
 const QUESTION_COUNT_MESSAGE = `A quick check needs ${questionCount.min} to ${questionCount.max} questions.`;
@@ -54,6 +56,22 @@ const checkOptions = ({ options, correctIndex }, context) => {
             addIssue(['options', index], 'This is the same as an answer above.');
         }
     });
+};
+
+const EMPHASIS_MARK = /[*_~]/g;
+const DEEPLY_NESTED_LINE = new RegExp(
+    `^(?:[ \\t]*(?:>|[-+*][ \\t]|\\d{1,9}[.)][ \\t])){${blockMarkersPerLine + 1}}`,
+    'm',
+);
+
+// The Markdown parser on members' phones takes quadratic time in both of these.
+const checkMarkup = (body, context) => {
+    if (body.match(EMPHASIS_MARK)?.length > emphasisMarkCount) {
+        context.addIssue(`A lesson can have up to ${emphasisMarkCount} of the marks *, _ and ~.`);
+    }
+    if (DEEPLY_NESTED_LINE.test(body)) {
+        context.addIssue(`A line can start with up to ${blockMarkersPerLine} list or quote marks.`);
+    }
 };
 
 /** Text that a draft may leave blank. */
@@ -95,7 +113,9 @@ const createLessonSchema = ({ isDraft }) =>
     z.object({
         ...createCommonFields(isDraft),
         topic: createTextSchema({ label: 'Topic', max: LEARNING_LIMITS.topicLength }),
-        body: createContentTextSchema('Lesson text', LEARNING_LIMITS.bodyLength, isDraft),
+        body: createContentTextSchema('Lesson text', LEARNING_LIMITS.bodyLength, isDraft).pipe(
+            z.string().superRefine(checkMarkup),
+        ),
         quiz: createBoundedListSchema(
             createQuestionSchema(isDraft),
             questionCount,

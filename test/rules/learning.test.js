@@ -31,6 +31,17 @@ describe('lessonSchema', () => {
         assert.equal(lessonSchema.parse(buildLesson({ published: undefined })).published, false);
     });
 
+    for (const [name, body, expectedPaths] of [
+        ['accepts 125 bold words', '**Squat** '.repeat(125), []],
+        ['refuses 501 emphasis marks', '*a _b ~c '.repeat(167), ['body']],
+        ['accepts a list in a quote in a list', '1. > - Squat', []],
+        ['refuses seven block markers on a line', 'Warm up\n1. >> - + * 2) Squat', ['body']],
+    ]) {
+        it(name, () => {
+            assert.deepEqual(getErrorPaths(lessonSchema, buildLesson({ body })), expectedPaths);
+        });
+    }
+
     for (const questionCount of [2, 6]) {
         it(`refuses ${questionCount} questions`, () => {
             const quiz = buildQuiz(Array(questionCount).fill(0));
