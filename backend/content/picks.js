@@ -20,7 +20,7 @@ export const BUILT_IN_PICKS = [
             'The American Academy of Pediatrics, an organisation of children’s doctors, reported on what is known about strength training for children and teenagers.',
         found: 'Injuries are few when technique is good and training is supervised. Moves that use only your own body count as strength training, and you can benefit even if you play no sport. Children get stronger mostly because their nerves get better at using their muscles.',
         limitations:
-            'That lifting alone or with poor technique is safe. Nor is it a green light for everyone: with some health conditions, you need medical advice before you start.',
+            'That lifting without supervision or with poor technique is safe. Nor is it a green light for everyone: with some health conditions, you need medical advice before you start.',
         source: 'Stricker, 2020, Pediatrics.',
         doi: '10.1542/peds.2020-1011',
     },
@@ -48,7 +48,7 @@ export const BUILT_IN_PICKS = [
         title: 'An hour a day: how active should you be?',
         studied:
             'Researchers summed up the evidence behind the World Health Organization’s activity guidelines for ages 5 to 17. The update drew on 21 reviews of earlier research.',
-        found: 'The advice is to average at least 60 minutes a day of activity that gets you breathing faster. On three or more days a week, include exercise that makes you breathe hard and exercise that strengthens muscles and bones. The paper notes that 81% of 11 to 17-year-olds worldwide fall short.',
+        found: 'The advice is to average at least 60 minutes of activity a day. On three or more days a week, include exercise that makes you breathe hard and exercise that strengthens muscles and bones. The paper notes that 81% of 11 to 17-year-olds worldwide fall short.',
         limitations:
             'That you must reach an hour every single day, or get there straight away. The figure is an average, and the advice is to build up gradually.',
         source: 'Chaput, 2020, International Journal of Behavioral Nutrition and Physical Activity.',
