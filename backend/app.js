@@ -6,8 +6,13 @@ import { createGuards } from './middleware/guards.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { registerRoutes } from './routes/index.js';
 import { createRateLimits } from './security/rateLimits.js';
+import { SIGN_IN_SCRIPT_SOURCE } from './views/signInPage.js';
 
 const systemClock = { now: () => new Date() };
+
+const setSecurityHeaders = helmet({
+    contentSecurityPolicy: { directives: { scriptSrc: [SIGN_IN_SCRIPT_SOURCE] } },
+});
 
 const disableCaching = (request, response, next) => {
     response.setHeader('Cache-Control', 'no-store');
@@ -22,7 +27,7 @@ export const createApp = ({ models, mailer, logger, settings, clock = systemCloc
     const app = express();
     app.set('trust proxy', settings.trustProxy);
     app.disable('etag');
-    app.use(createRequestLogger(logger), helmet(), disableCaching);
+    app.use(createRequestLogger(logger), setSecurityHeaders, disableCaching);
     app.use(express.json({ limit: MAX_REQUEST_BYTES }));
 
     const guards = createGuards({ models, clock });

@@ -1,11 +1,9 @@
-import { magicLinkRequestSchema, verifyRequestSchema } from '../../common/rules/accountSchemas.js';
+import { magicLinkRequestSchema } from '../../common/rules/accountSchemas.js';
 import { HttpError, createFieldError, parseInput } from '../errors.js';
 import { createSignInMail } from '../mail/signInMail.js';
 import { getCodeExpiry } from '../security/expiry.js';
 import { generateSecret, generateShortCode, hashCode, hashText } from '../security/secrets.js';
-import { renderBrokenLinkPage, renderSignInPage } from '../views/signInPage.js';
-
-const linkQuerySchema = verifyRequestSchema.pick({ email: true, code: true });
+import { SIGN_IN_PAGE } from '../views/signInPage.js';
 
 const requireAllowedDomain = (email, allowedDomains) => {
     if (allowedDomains.length > 0 && !allowedDomains.includes(email.split('@')[1])) {
@@ -47,11 +45,6 @@ export const createSignInMailController = ({ models, mailer, settings, clock, ra
 
     // School mail scanners fetch links, so this page neither checks nor consumes the code.
     showSignInPage: (request, response) => {
-        const query = linkQuerySchema.safeParse(request.query);
-        if (query.success) {
-            response.send(renderSignInPage(query.data));
-        } else {
-            response.status(400).send(renderBrokenLinkPage());
-        }
+        response.send(SIGN_IN_PAGE);
     },
 });

@@ -27,7 +27,8 @@ const renderHtml = (shortCode, link) => `<!doctype html>
 </html>`;
 
 export const createSignInMail = ({ email, shortCode, linkCode, publicUrl }) => {
-    const link = `${publicUrl}/sign-in?${new URLSearchParams({ email, code: linkCode })}`;
+    // A browser never sends the fragment, so the code reaches no proxy's or web filter's log.
+    const link = `${publicUrl}/sign-in#${new URLSearchParams({ email, code: linkCode })}`;
     return {
         to: email,
         subject: `${shortCode} is your Chalkbell code`,

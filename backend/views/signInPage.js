@@ -1,6 +1,17 @@
-import { escape } from 'es-toolkit';
+import { createHash } from 'node:crypto';
 
-const renderPage = (title, content) => `<!doctype html>
+// Runs in the browser, since only the browser sees the link's fragment.
+const SCRIPT = `
+const { email, code } = Object.fromEntries(new URLSearchParams(location.hash.slice(1)));
+if (email && /^[0-9a-f]{64}$/.test(code)) {
+    document.querySelector('a').href = 'chalkbell://sign-in?' + new URLSearchParams({ email, code });
+    document.querySelector('section').hidden = false;
+}`;
+
+/** The Content-Security-Policy source that allows the page's script. */
+export const SIGN_IN_SCRIPT_SOURCE = `'sha256-${createHash('sha256').update(SCRIPT).digest('base64')}'`;
+
+export const SIGN_IN_PAGE = `<!doctype html>
 <html lang="en-GB">
 <head>
 <meta charset="utf-8">
@@ -22,21 +33,16 @@ a { display: block; margin: 20px 0; padding: 15px; border-radius: 14px; backgrou
 a:active { opacity: 0.8; }
 </style>
 </head>
-<body><main><header>Chalkbell</header><h1>${title}</h1>${content}</main></body>
+<body>
+<main>
+<header>Chalkbell</header>
+<h1>Nearly there</h1>
+<section hidden>
+<p>Tap the button on the phone where you asked for the email.</p>
+<a>Open Chalkbell</a>
+</section>
+<p>On a different device, or no button? Type the six digits from the email into the app instead.</p>
+</main>
+<script>${SCRIPT}</script>
+</body>
 </html>`;
-
-export const renderSignInPage = ({ email, code }) => {
-    const appLink = `chalkbell://sign-in?${new URLSearchParams({ email, code })}`;
-    return renderPage(
-        'Nearly there',
-        `<p>Tap the button on the phone where you asked for the email.</p>
-<a href="${escape(appLink)}">Open Chalkbell</a>
-<p>On a different device? Type the six digits from the email into the app instead.</p>`,
-    );
-};
-
-export const renderBrokenLinkPage = () =>
-    renderPage(
-        'Part of this link is missing',
-        '<p>Type the six digits from the email into the app instead.</p>',
-    );

@@ -12,9 +12,9 @@ p { margin: 0; color: light-dark(#555, #aeaeb2); }
 pre { font: inherit; white-space: pre-wrap; }
 a { color: light-dark(#0062cb, #4db6ff); font-weight: 600; }`;
 
-// The mail links to a page that opens chalkbell:// with the same query, which only a phone handles.
+// The mailed page passes its fragment to chalkbell:// as the query, which only a phone handles.
 const renderPreviewLink = (mailLink, previewUrl) => {
-    const query = mailLink?.split('/sign-in?')[1];
+    const query = mailLink?.split('/sign-in#')[1];
     if (!query) {
         return '';
     }

@@ -26,7 +26,7 @@ describe("the server's log", () => {
                 clubName: 'Lifters',
             });
             const { code, link } = server.mailbox.messages[0];
-            await api.get(`/sign-in${new URL(link).search}`);
+            await api.get(`/sign-in?${new URL(link).hash.slice(1)}`);
             await api.request('GET', `/${MEMBER.email}`);
             await api.post('/sync', { changes: [createSessionChange({ note: 'Sore knee' })] });
             // PostgreSQL quotes the whole row when it violates a constraint.

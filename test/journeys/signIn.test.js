@@ -45,6 +45,28 @@ test('opening the emailed link signs in', async () => {
     assert.match(await getSelectedTab(page), /Train/);
 });
 
+const openMailedPage = async (email, editFragment = (fragment) => fragment) => {
+    const { server } = journey;
+    await createApiClient(server.url).post('/auth/magic-link', { email });
+    const { pathname, hash } = new URL((await server.mailbox.waitForMessage(email)).link);
+    const { page } = await journey.openPhone();
+    await page.goto(server.url + pathname + editFragment(hash));
+    return page;
+};
+
+test('the mailed page hands the address and code over to the app', async () => {
+    const email = 'sam+gym@school.example';
+    const page = await openMailedPage(email);
+    assert.equal(await page.getByRole('link').getAttribute('href'), createAppLink(email));
+});
+
+test('the mailed page shows no button for a truncated link', async () => {
+    const page = await openMailedPage(createCredentials().email, (fragment) =>
+        fragment.slice(0, -1),
+    );
+    assert.equal(await page.getByText('Open Chalkbell').isVisible(), false);
+});
+
 test("a link for someone else's address is not sent to the server", async () => {
     const [member, otherMember] = [await journey.createMember(), await journey.createMember()];
     const { page, code, openLink } = await requestCode('Email me a magic link', member.email);
