@@ -87,7 +87,9 @@ export const createCredentialController = ({ models, clock, rateLimits }) => {
 
     const signInWithPassword = async (request, response) => {
         const { email, password } = parseInput(passwordSignInSchema, request.body);
-        const credentials = await matchPassword(email, password);
+        const credentials = await rateLimits.wrongPasswordsPerIp.limitWrongGuesses(request.ip, () =>
+            matchPassword(email, password),
+        );
         if (!credentials) {
             throw createWrongCredentialsError();
         }

@@ -22,6 +22,12 @@ const RATE_LIMITS = {
         duration: 15 * MINUTE_SECONDS,
         message: 'Too many wrong passwords. You can still sign in with an emailed link.',
     },
+    wrongPasswordsPerIp: {
+        points: 1000,
+        duration: 15 * MINUTE_SECONDS,
+        message:
+            'Too many wrong passwords on this network. You can still sign in with an emailed link.',
+    },
     wrongShortCodes: {
         points: 20,
         duration: 24 * HOUR_SECONDS,

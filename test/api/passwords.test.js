@@ -67,6 +67,21 @@ describe('POST /auth/password', () => {
         assert.equal((await signIn(email, PASSWORD)).status, 429);
         assert.equal((await signInByCode(email)).user.id, user.id);
     });
+
+    it('blocks passwords, but not emailed codes, after 1,000 wrong ones from an IP address', async (context) => {
+        const setWrongCount = (count) =>
+            server.pool.query(
+                "UPDATE rate_limits SET points = $1 WHERE key LIKE 'wrongPasswordsPerIp:%'",
+                [count],
+            );
+        context.after(() => setWrongCount(0));
+        const { email, user } = await signUp();
+        await signIn('first@school.example', 'wrong');
+        await setWrongCount(999);
+        assert.equal((await signIn('second@school.example', 'wrong')).status, 401);
+        assert.equal((await signIn(email, PASSWORD)).status, 429);
+        assert.equal((await signInByCode(email)).user.id, user.id);
+    });
 });
 
 describe('resetting a password by code', () => {
