@@ -1,7 +1,8 @@
 // $1 is the club, $2 the member and $3 the day before which a challenge has ended everywhere.
 // Counting the participants of every ended challenge would dominate the cost of the list.
 const SELECT_CHALLENGES = `
-    SELECT id, title, metric, goal, start_date AS "startDate", end_date AS "endDate",
+    SELECT id, club_id AS "clubId", title, metric, goal,
+           start_date AS "startDate", end_date AS "endDate",
            user_id IS NOT NULL AS joined, coalesce(progress, 0) AS progress,
            CASE WHEN end_date >= $3
                 THEN (SELECT count(*) FROM challenge_entries WHERE challenge_id = id)

@@ -3,7 +3,7 @@ import { createReportStateColumn, lockPost } from './posts.js';
 // $1 is the club and $2 the viewer.
 const SELECT_VISIBLE_COMMENTS = `
     SELECT comments.id, comments.position, comments.post_id AS "postId", comments.body,
-           authors.id AS "authorId",
+           comments.hidden, authors.id AS "authorId",
            coalesce(authors.display_name, comments.author_name) AS "authorName",
            authors.role AS "authorRole", comments.created_at AS "createdAt",
            ${createReportStateColumn('comments')}

@@ -1,5 +1,5 @@
 const EVENT_COLUMNS = `
-    events.id, title, events.starts_at AS "startsAt", location, notes,
+    events.id, club_id AS "clubId", title, events.starts_at AS "startsAt", location, notes,
     is_repeating AS "isRepeating"`;
 
 export const createEventModel = (database) => ({

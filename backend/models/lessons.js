@@ -1,7 +1,7 @@
 import { BUILT_IN_LESSONS } from '../content/lessons.js';
 import { createContentWrites } from './clubContent.js';
 
-const LESSON_COLUMNS = 'id, title, topic, body, quiz, published, revision';
+const LESSON_COLUMNS = 'id, club_id AS "clubId", title, topic, body, quiz, published, revision';
 
 const archivePublishedQuizzes = (transaction, clubId, lessonIds) =>
     transaction.query(

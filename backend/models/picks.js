@@ -1,7 +1,8 @@
 import { BUILT_IN_PICKS } from '../content/picks.js';
 import { createContentWrites } from './clubContent.js';
 
-const PICK_COLUMNS = 'id, title, summary, paper_url AS "paperUrl", published, revision';
+const PICK_COLUMNS =
+    'id, club_id AS "clubId", title, summary, paper_url AS "paperUrl", published, revision';
 
 // Picks are listed newest first, so the built-in ones are inserted in reverse.
 export const insertBuiltInPicks = (transaction, clubId) =>

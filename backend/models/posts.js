@@ -5,7 +5,8 @@ export const createReportStateColumn = (table) =>
 
 // $1 is the club and $2 the viewer. An author who is no longer in the club is NULL.
 const SELECT_VISIBLE_POSTS = `
-    SELECT posts.id, posts.position, posts.body, authors.id AS "authorId",
+    SELECT posts.id, posts.position, posts.club_id AS "clubId", posts.body, posts.hidden,
+           authors.id AS "authorId",
            authors.display_name AS "authorName", authors.role AS "authorRole",
            posts.created_at AS "createdAt", posts.edited_at AS "editedAt",
            posts.reaction_counts AS reactions, posts.comment_count AS "commentCount",

@@ -50,11 +50,15 @@ export const eventDeletionSchema = z.object({
     scope: z.enum(['single', 'following'], 'The scope is single or following.').default('single'),
 });
 
-/** A timestamp, or a day, which stands for `utcTime` on that day. */
+/** A timestamp, or a day, which stands for `utcTime` on that day. A blank one is no bound. */
 const createBoundSchema = (utcTime) =>
     z
         .union(
-            [timestampSchema, daySchema.transform((day) => `${day}T${utcTime}Z`)],
+            [
+                timestampSchema,
+                daySchema.transform((day) => `${day}T${utcTime}Z`),
+                z.literal('').transform(() => undefined),
+            ],
             'Choose a real date, or a date and time.',
         )
         .optional();

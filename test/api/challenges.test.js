@@ -34,7 +34,14 @@ describe('managing challenges', () => {
     it('shows a new challenge to members', async () => {
         const { member, id } = await setUpChallenge({ title: ' Ten sessions ' });
         assert.deepEqual(await listChallenges(member), [
-            { ...buildChallenge(), id, joined: false, progress: 0, participantCount: 0 },
+            {
+                ...buildChallenge(),
+                id,
+                clubId: member.club.id,
+                joined: false,
+                progress: 0,
+                participantCount: 0,
+            },
         ]);
     });
 

@@ -37,6 +37,7 @@ describe('POST /events', () => {
         assert.deepEqual((await member.api.get('/events')).items, [
             {
                 id,
+                clubId: admin.club.id,
                 title: 'Open gym',
                 startsAt: '2027-03-05T15:45:00.000Z',
                 location: '',
@@ -93,6 +94,11 @@ describe('GET /events', () => {
             assert.deepEqual(await listField(api, 'id', query), [ids[1]]);
         });
     }
+
+    it('takes blank bounds as no bounds', async () => {
+        const { api, ids } = await setUpSeries();
+        assert.deepEqual(await listField(api, 'id', '?from=&to='), ids);
+    });
 
     it('pages through events that share a start without skipping or repeating one', async () => {
         const { api } = await setUpSeries();

@@ -60,6 +60,14 @@ describe('GET /me/export', () => {
         }
     });
 
+    it("gives the member's id as each record's owner", () => {
+        const { sessions, posts, reports } = document;
+        assert.deepEqual(
+            [sessions[0].userId, posts[0].authorId, reports[0].reporterId],
+            Array(3).fill(admin.user.id),
+        );
+    });
+
     it('gives names beside ids', () => {
         assert.equal(document.sessions[0].exercises[1].exerciseName, 'Zoë’s sandbag lift');
         assert.equal(document.foodEntries[0].foodName, SAMPLE_FOOD.name);

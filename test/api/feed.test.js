@@ -40,7 +40,9 @@ describeOnBothServers('the feed', (server) => {
         const [item] = await listItems(reader, '/feed');
         assert.deepEqual(item, {
             ...pick(post, ['id', 'createdAt']),
+            clubId: admin.club.id,
             body: POST_BODY,
+            hidden: false,
             authorId: admin.user.id,
             authorName: 'Priya Nair',
             authorRole: 'admin',

@@ -32,7 +32,7 @@ const describeContentRoutes = (path, builtInItems, buildItem) =>
             const { items } = await member.api.get(path);
             assert.deepEqual(
                 items.map((item) => omit(item, ['id', 'revision', 'progress'])),
-                builtInItems.map((item) => ({ ...item, published: true })),
+                builtInItems.map((item) => ({ ...item, clubId: admin.club.id, published: true })),
             );
         });
 

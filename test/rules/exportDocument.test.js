@@ -189,6 +189,7 @@ describe("merging the phone's queue into the server's document", () => {
                 meal: 'lunch',
                 foodId: 'newer-id',
                 foodName: 'Samosa',
+                userId: 'member-id',
             },
         ];
         const newerDocument = { ...serverDocument, foodEntries, badges: [{ name: 'First set' }] };

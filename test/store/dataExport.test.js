@@ -89,7 +89,14 @@ describe('exportFile', () => {
         const completedAt = new Date().toISOString();
         member.store.dispatch(quizFinished({ lesson, answers: [1], completedAt }));
         assert.deepEqual((await exportDocument()).lessonProgress, [
-            { lessonId: 'lesson-id', lessonTitle: 'Sleep', score: 1, total: 1, completedAt },
+            {
+                lessonId: 'lesson-id',
+                lessonTitle: 'Sleep',
+                score: 1,
+                total: 1,
+                completedAt,
+                userId: account.user.id,
+            },
         ]);
     });
 
@@ -112,7 +119,7 @@ describe('exportFile', () => {
         };
         server.faults.dropRequests();
         const document = await exportDocument({ summary });
-        assert.deepEqual(document.comments, comments);
+        assert.deepEqual(document.comments, [{ ...comments[0], authorId: account.user.id }]);
         assert.match(document.missing[1], /your oldest ones/);
     });
 

@@ -27,6 +27,20 @@ export const CLUB_RECORD_LISTS = [
     'lessonProgress',
 ];
 
+/** The field that holds the member's id in each row of these lists. */
+const OWNER_FIELDS_BY_LIST = {
+    sessions: 'userId',
+    routines: 'userId',
+    personalRecords: 'userId',
+    foodEntries: 'userId',
+    posts: 'authorId',
+    comments: 'authorId',
+    reactions: 'userId',
+    reports: 'reporterId',
+    challengeEntries: 'userId',
+    lessonProgress: 'userId',
+};
+
 /**
  * @typedef {object} ExportData
  * @property {string} exportedAt
@@ -63,11 +77,13 @@ const formatHeader = (data, addExerciseName) => {
 };
 
 /** Formats one top-level list with a row per line, over any number of calls to `formatRows`. */
-const createListFormatter = (name) => {
+const createListFormatter = (name, userId) => {
+    const ownerField = OWNER_FIELDS_BY_LIST[name];
+    const addOwner = (row) => (ownerField ? { ...row, [ownerField]: userId } : row);
     let rowCount = 0;
     const formatRow = (row) => {
         rowCount += 1;
-        return `${rowCount > 1 ? ',' : ''}\n    ${JSON.stringify(row)}`;
+        return `${rowCount > 1 ? ',' : ''}\n    ${JSON.stringify(addOwner(row))}`;
     };
     return {
         formatStart: () => `,\n  ${JSON.stringify(name)}: [`,
@@ -76,13 +92,7 @@ const createListFormatter = (name) => {
     };
 };
 
-const formatList = (name, rows) => {
-    const formatter = createListFormatter(name);
-    return formatter.formatStart() + formatter.formatRows(rows) + formatter.formatEnd();
-};
-
-function* generateBatchedList(name, recordType, toRows) {
-    const formatter = createListFormatter(name);
+function* generateBatchedList(formatter, recordType, toRows) {
     yield { text: formatter.formatStart() };
     yield { recordType, formatBatch: (records) => formatter.formatRows(toRows(records)) };
     yield { text: formatter.formatEnd() };
@@ -100,9 +110,14 @@ export function* generateDocumentParts(data) {
     const { records, clubRecords } = data;
     const addExerciseName = createExerciseNamer(records.exercise);
     const bestsByExerciseId = new Map();
+    const createFormatter = (name) => createListFormatter(name, data.user.id);
+    const formatList = (name, rows) => {
+        const formatter = createFormatter(name);
+        return formatter.formatStart() + formatter.formatRows(rows) + formatter.formatEnd();
+    };
 
     yield { text: formatHeader(data, addExerciseName) };
-    yield* generateBatchedList('sessions', 'session', (sessions) => {
+    yield* generateBatchedList(createFormatter('sessions'), 'session', (sessions) => {
         const rows = toSessionRows(sessions, addExerciseName);
         derivePersonalRecords(rows, bestsByExerciseId);
         return rows;
@@ -114,8 +129,8 @@ export function* generateDocumentParts(data) {
             formatList('personalRecords', toPersonalRecordRows(bestsByExerciseId, addExerciseName)),
         ].join(''),
     };
-    yield* generateBatchedList('foodEntries', 'foodEntry', toFoodEntryRows);
-    yield* generateBatchedList('waterLogs', 'drink', toWaterLogRows);
+    yield* generateBatchedList(createFormatter('foodEntries'), 'foodEntry', toFoodEntryRows);
+    yield* generateBatchedList(createFormatter('waterLogs'), 'drink', toWaterLogRows);
 
     for (const [name, rows] of Object.entries(clubRecords)) {
         yield { text: formatList(name, rows) };

@@ -38,7 +38,7 @@ export const createChallengeModel = (tables) => {
         const participants = listParticipants(tables, row);
         const joined = participants.some(({ id }) => id === user.id);
         return {
-            ...omit(row, ['clubId', 'requestId']),
+            ...omit(row, ['requestId']),
             joined,
             progress: joined ? computeProgress(tables, user.id, row) : 0,
             participantCount: row.endDate >= cutoffDay ? participants.length : null,

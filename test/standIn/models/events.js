@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { omit, remove, sortBy } from 'es-toolkit';
 
-const toEvent = (row) => omit(row, ['clubId', 'seriesId']);
+const toEvent = (row) => omit(row, ['seriesId']);
 
 const isAfterCursor = ({ startsAt, id }, cursor) => {
     const differenceMs = startsAt - new Date(cursor.timestamp);

@@ -6,8 +6,6 @@ import { isBetterResult } from '../../../common/rules/lessons.js';
 
 const matchItem = (clubId, id) => (row) => row.clubId === clubId && row.id === id;
 
-const toItem = (row) => omit(row, ['clubId']);
-
 const upsertRow = (rows, clubId, item) => {
     const storedRow = rows.find(matchItem(clubId, item.id));
     if (storedRow) {
@@ -28,12 +26,12 @@ const upsertLesson = (tables, clubId, lesson) => {
 const upsertPick = (tables, clubId, item) => upsertRow(tables.picks, clubId, item);
 
 const listVisibleItems = (rows, { clubId, includeDrafts }) =>
-    rows.filter((row) => row.clubId === clubId && (row.published || includeDrafts)).map(toItem);
+    rows.filter((row) => row.clubId === clubId && (row.published || includeDrafts));
 
 const createContentWrites = (tables, tableName, upsertItem) => ({
     saveItem: async (clubId, item, checkStoredItem) => {
         checkStoredItem?.(tables[tableName].find(matchItem(clubId, item.id)));
-        return toItem(upsertItem(tables, clubId, item));
+        return upsertItem(tables, clubId, item);
     },
 
     deleteItem: async (clubId, id) => {

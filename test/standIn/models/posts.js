@@ -25,7 +25,7 @@ export const toItem = (tables, row, userId) => {
         ({ reporterId, targetId }) => reporterId === userId && targetId === row.id,
     );
     return {
-        ...pick(row, ['id', 'position', 'body', 'createdAt']),
+        ...pick(row, ['id', 'position', 'body', 'hidden', 'createdAt']),
         authorId: author?.id ?? null,
         authorName: author?.displayName ?? row.authorName ?? null,
         authorRole: author?.role ?? null,
@@ -46,6 +46,7 @@ export const createPostModel = (tables) => {
             reactions.filter((reaction) => reaction.type === type).length;
         return {
             ...toItem(tables, row, userId),
+            clubId: row.clubId,
             editedAt: row.editedAt ?? null,
             reactions: Object.fromEntries(
                 REACTION_TYPES.map((type) => [type, countReactions(type)]),
