@@ -43,9 +43,9 @@ export const createCredentialController = ({ models, clock, rateLimits }) => {
             return (await verifyPassword(password, credentials?.passwordHash)) ? credentials : null;
         });
 
-    const setPassword = async (user, password, keptTokenHash) => {
+    const setPassword = async (user, password) => {
         const passwordHash = await hashPassword(password);
-        await models.users.replacePassword({ userId: user.id, passwordHash, keptTokenHash });
+        await models.users.replacePassword({ userId: user.id, passwordHash });
         return { user, passwordHash };
     };
 
@@ -103,8 +103,7 @@ export const createCredentialController = ({ models, clock, rateLimits }) => {
             // Not a 401, which would sign the member out.
             throw createFieldError('currentPassword', "That isn't your current password.");
         }
-        await setPassword(request.user, newPassword, request.tokenHash);
-        response.status(204).end();
+        response.json(await issueToken(await setPassword(request.user, newPassword)));
     };
 
     const signOut = async (request, response) => {

@@ -65,16 +65,13 @@ export const createUserModel = (database) => ({
             return user && saveOwnFields(transaction, getRevisedUser(user));
         }),
 
-    /** Also revokes each of the user's tokens except `keptTokenHash`. */
-    replacePassword: ({ userId, passwordHash, keptTokenHash = null }) =>
+    /** Also revokes all of the user's tokens. */
+    replacePassword: ({ userId, passwordHash }) =>
         database.runTransaction(async (transaction) => {
             await transaction.query('UPDATE users SET password_hash = $2 WHERE id = $1', [
                 userId,
                 passwordHash,
             ]);
-            await transaction.query(
-                'DELETE FROM tokens WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2',
-                [userId, keptTokenHash],
-            );
+            await transaction.query('DELETE FROM tokens WHERE user_id = $1', [userId]);
         }),
 });

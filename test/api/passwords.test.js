@@ -126,13 +126,13 @@ describe('PUT /me/password', () => {
         assert.equal((await signIn(email, NEW_PASSWORD)).status, 200);
     });
 
-    it("revokes every token but the caller's", async () => {
+    it('replaces every token with one new token', async () => {
         const { api, email, token } = await signUp();
         const otherToken = (await signIn(email, PASSWORD)).body.token;
-        await changePassword(api);
+        const newToken = (await changePassword(api)).body.token;
         assert.deepEqual(
-            [await getTokenStatus(token), await getTokenStatus(otherToken)],
-            [200, 401],
+            await Promise.all([token, otherToken, newToken].map(getTokenStatus)),
+            [401, 401, 200],
         );
     });
 

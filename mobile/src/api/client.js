@@ -16,16 +16,22 @@ const toApiError = (response) =>
           })
         : new ApiError({ message: OFFLINE_MESSAGE });
 
+export const setClientToken = (client, token) => {
+    client.defaults.headers.common.Authorization = `Bearer ${token}`;
+};
+
+export const wasSentWithCurrentToken = (client, response) =>
+    response.config.headers.Authorization === client.defaults.headers.common.Authorization;
+
 /**
  * An axios instance whose calls resolve with the response body and reject with an ApiError.
  * `onSuccess()` and `onFailure(error, response)` observe every call that was not cancelled.
  */
 export const createApiClient = ({ apiUrl, token, onSuccess, onFailure }) => {
-    const client = axios.create({
-        baseURL: apiUrl,
-        timeout: REQUEST_TIMEOUT_MS,
-        headers: token ? { Authorization: `Bearer ${token}` } : {},
-    });
+    const client = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+    if (token) {
+        setClientToken(client, token);
+    }
 
     const rejectResponse = (response) => {
         const error = toApiError(response);

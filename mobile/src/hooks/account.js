@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { fetchAccount, patchAccount, putPassword, putTargets } from '../api/me.js';
-import { useMemberRuntime } from '../context/RuntimeContext.js';
+import { fetchAccount, patchAccount, putTargets } from '../api/me.js';
+import { useAppRuntime, useMemberRuntime } from '../context/RuntimeContext.js';
 import { ACCOUNT_QUERY_KEY } from '../runtime/memberRuntime.js';
 import { accountReceived } from '../store/account.js';
 import { applyTargetToToday } from '../store/water/actions.js';
@@ -57,7 +57,7 @@ export const useTargetsChange = () =>
     useAccountMutation(async (apiClient, body) => ({ targets: await putTargets(apiClient, body) }));
 
 export const usePasswordChange = () => {
-    const { apiClient } = useMemberRuntime();
+    const { changePassword } = useAppRuntime();
     // Without `gcTime`, the mutation cache would keep both passwords in memory.
-    return useMutation({ mutationFn: (passwords) => putPassword(apiClient, passwords), gcTime: 0 });
+    return useMutation({ mutationFn: changePassword, gcTime: 0 });
 };

@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit';
 import { revokeToken } from '../api/auth.js';
-import { createApiClient } from '../api/client.js';
+import { createApiClient, setClientToken, wasSentWithCurrentToken } from '../api/client.js';
+import { putPassword } from '../api/me.js';
 import { deviceChanged, openDeviceStore } from '../store/deviceStore.js';
 import { openMemberRuntime } from './memberRuntime.js';
 
@@ -63,9 +64,16 @@ export const createAppRuntime = (services) => {
 
     const removeUnauthorizedMember = (member) => {
         const { isDeletionPending } = member.store.getState().account;
-        const signOutReason = isDeletionPending ? 'deleted' : 'expired';
-        return enqueueTransition(() => removeMember(member, signOutReason));
+        return removeMember(member, isDeletionPending ? 'deleted' : 'expired');
     };
+
+    // A password change revokes the token of requests in flight. Their 401s are no sign-out.
+    const handleUnauthorized = (member, response) =>
+        enqueueTransition(async () => {
+            if (wasSentWithCurrentToken(member.apiClient, response)) {
+                await removeUnauthorizedMember(member);
+            }
+        });
 
     const openSignedInMember = async (device) => {
         const { memberId } = device.store.getState().device;
@@ -74,7 +82,7 @@ export const createAppRuntime = (services) => {
             return null;
         }
         // If the queue cannot be stored, the member stays signed in until the next 401.
-        const onUnauthorized = () => removeUnauthorizedMember(member).catch(noop);
+        const onUnauthorized = (response) => handleUnauthorized(member, response).catch(noop);
         const member = await openMemberRuntime({ services, memberId, token, onUnauthorized });
         return member;
     };
@@ -122,7 +130,17 @@ export const createAppRuntime = (services) => {
                 throw error;
             }
         }
-        await removeUnauthorizedMember(member);
+        await enqueueTransition(() => removeUnauthorizedMember(member));
+    };
+
+    const changePassword = (passwords) => {
+        const { member } = snapshot;
+        return enqueueTransition(async () => {
+            const { token } = await putPassword(member.apiClient, passwords);
+            setClientToken(member.apiClient, token);
+            // The password has changed even if this fails. The next launch then asks for it.
+            await services.tokenVault.writeToken(token).catch(noop);
+        });
     };
 
     const flush = () => Promise.all([snapshot.member?.flush(), snapshot.device?.flush()]);
@@ -146,6 +164,7 @@ export const createAppRuntime = (services) => {
         launch: () => enqueueTransition(openStoredState),
         signIn: (credentials) => enqueueTransition(() => signIn(credentials)),
         signOut,
+        changePassword,
         deleteAccount: deleteSignedInAccount,
         flush,
         /** Stores the current state, then stops syncing and writing. */

@@ -42,7 +42,7 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
             if (epoch) {
                 adoptEpoch(store, epoch);
             }
-            onUnauthorized();
+            onUnauthorized(response);
         }
     };
 

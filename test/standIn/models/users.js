@@ -41,8 +41,8 @@ export const createUserModel = (tables) => ({
         return row ? { ...Object.assign(row, getRevisedUser(row)) } : null;
     },
 
-    replacePassword: async ({ userId, passwordHash, keptTokenHash }) => {
+    replacePassword: async ({ userId, passwordHash }) => {
         findUserRow(tables, userId).passwordHash = passwordHash;
-        remove(tables.tokens, (row) => row.userId === userId && row.tokenHash !== keptTokenHash);
+        remove(tables.tokens, (row) => row.userId === userId);
     },
 });
