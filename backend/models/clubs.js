@@ -1,7 +1,7 @@
 import { insertBuiltInLessons } from './lessons.js';
 import { insertBuiltInPicks } from './picks.js';
 
-export const CLUB_COLUMNS = 'id, name, invite_code AS "inviteCode", created_by AS "createdBy"';
+const CLUB_COLUMNS = 'id, name, invite_code AS "inviteCode", created_by AS "createdBy"';
 
 export const createClubModel = (database) => ({
     findClub: (clubId) =>

@@ -63,7 +63,7 @@ export const displayNameSchema = createNameSchema('Your name', ACCOUNT_LIMITS.di
         'Use a name that your club knows you by.',
     );
 
-export const clubNameSchema = createNameSchema("The club's name", ACCOUNT_LIMITS.clubNameLength);
+const clubNameSchema = createNameSchema("The club's name", ACCOUNT_LIMITS.clubNameLength);
 
 const removeSeparators = (text) => text.replace(/[\s-]/g, '');
 

@@ -149,13 +149,13 @@ const createPublishableSchema = (publishedSchema, draftSchema) =>
         'The body must be an object in which published is true or false.',
     );
 
-export const publishedLessonSchema = createLessonSchema({ isDraft: false });
+const publishedLessonSchema = createLessonSchema({ isDraft: false });
 export const lessonSchema = createPublishableSchema(
     publishedLessonSchema,
     createLessonSchema({ isDraft: true }),
 );
 
-export const publishedPickSchema = createPickSchema({ isDraft: false });
+const publishedPickSchema = createPickSchema({ isDraft: false });
 export const pickSchema = createPublishableSchema(
     publishedPickSchema,
     createPickSchema({ isDraft: true }),

@@ -9,8 +9,8 @@ import {
 } from './fieldSchemas.js';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'];
-export const MEASURES = ['weight', 'bodyweight', 'time'];
-export const UNIT_SYSTEMS = ['metric', 'imperial'];
+const MEASURES = ['weight', 'bodyweight', 'time'];
+const UNIT_SYSTEMS = ['metric', 'imperial'];
 
 /** Inclusive ranges of values, text lengths and list lengths. */
 export const RECORD_LIMITS = {

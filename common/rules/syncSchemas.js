@@ -15,7 +15,7 @@ export const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
 const UNDELETABLE_TYPES = ['exercise', 'preferences'];
 
 /** A change without its `data` checked. `validateChange` checks both. */
-export const changeSchema = z
+const changeSchema = z
     .object(
         {
             type: z.enum(RECORD_TYPES, "The server doesn't know this kind of record."),

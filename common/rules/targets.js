@@ -2,20 +2,20 @@ import { z } from 'zod';
 import { isAdult } from './age.js';
 import { createNumberSchema } from './fieldSchemas.js';
 
-export const ACTIVITY_FACTORS = { 1: 1.2, 2: 1.375, 3: 1.55, 4: 1.725, 5: 1.9 };
-export const SEX_OFFSETS_KCAL = { male: 5, female: -161 };
-export const GOAL_OFFSETS_KCAL = { maintain: 0, gain: 300, lose: -300 };
-export const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
+const ACTIVITY_FACTORS = { 1: 1.2, 2: 1.375, 3: 1.55, 4: 1.725, 5: 1.9 };
+const SEX_OFFSETS_KCAL = { male: 5, female: -161 };
+const GOAL_OFFSETS_KCAL = { maintain: 0, gain: 300, lose: -300 };
+const KCAL_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
 export const PROTEIN_G_PER_KG = 1.6;
-export const FAT_SHARE_OF_KCAL = 0.25;
+const FAT_SHARE_OF_KCAL = 0.25;
 export const WATER_ML_PER_KG = 35;
-export const EDITABLE_SHARE = { min: 0.75, max: 1.5 };
+const EDITABLE_SHARE = { min: 0.75, max: 1.5 };
 
 // Rounding three macros to whole grams and the total to whole kcal moves the sum by at most this.
 const ROUNDING_TOLERANCE_KCAL = 9;
 
 /** Basal metabolic rate in kcal a day, by the Mifflin–St Jeor equation. */
-export const computeBmr = ({ weightKg, heightCm, birthYear, sex }, currentYear) =>
+const computeBmr = ({ weightKg, heightCm, birthYear, sex }, currentYear) =>
     10 * weightKg + 6.25 * heightCm - 5 * (currentYear - birthYear) + SEX_OFFSETS_KCAL[sex];
 
 export const computeTargets = (profile, currentYear) => {
