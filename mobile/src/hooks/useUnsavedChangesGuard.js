@@ -43,7 +43,10 @@ export const useUnsavedChangesGuard = (
     });
 
     return () => {
-        isGuardDisabledRef.current = true;
-        navigation.goBack();
+        // If the member left while a save was pending, going back would close another screen.
+        if (navigation.isFocused()) {
+            isGuardDisabledRef.current = true;
+            navigation.goBack();
+        }
     };
 };
