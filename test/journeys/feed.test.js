@@ -232,3 +232,29 @@ test('the last admin picks a successor, leaves and is offered another club', asy
     await waitForTextRemoval(page, POST_BODY);
     assert.equal((await members[1].api.get('/me')).user.role, 'admin');
 });
+
+test('a post that is confirmed after its editor was left closes no other screen', async () => {
+    const { admin } = await createClubWithPost(journey, []);
+    const { page } = await openClubTab(journey, admin);
+    const heldRoute = new Promise((resolve) => page.route('**/posts', resolve));
+    await tapButton(page, 'Admin tools');
+    await tapRow(page, 'New announcement');
+    await fillField(page, 'Announcement', 'Bring water.');
+    await tapButton(page, 'Post');
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Discard changes');
+    await (await heldRoute).continue();
+    await waitForText(page, 'Announcement posted');
+    await tapRow(page, 'Report queue');
+    await waitForText(page, 'Nothing to review');
+});
+
+test('deleting an announcement that has already been deleted succeeds', async () => {
+    const { admin, post } = await createClubWithPost(journey, []);
+    const { page } = await openClubTab(journey, admin);
+    await tapButton(page, "Options for Priya Nair's announcement");
+    await tapRow(page, 'Delete announcement');
+    await admin.api.delete(`/posts/${post.id}`);
+    await tapButton(page, 'Delete');
+    await waitForText(page, 'Announcement deleted');
+});

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { buildLesson, buildQuestion, buildQuiz } from '../support/learningFixtures.js';
 import {
     fillField,
+    getButton,
     getField,
     getText,
     tapButton,
@@ -177,6 +178,17 @@ test("an editor's text survives the app being killed", async () => {
     await getItemRow(page, 'Untitled lesson').tap();
 
     assert.equal(await getField(page, 'Lesson text').inputValue(), 'Half a thought');
+});
+
+test('publishing is disabled while offline', async () => {
+    const phone = await openLearnTab();
+    const { page } = phone;
+    await tapButton(page, 'Manage lessons');
+    await tapButton(page, 'New lesson');
+    await phone.goOffline();
+    await waitForText(page, 'Offline');
+
+    assert.equal(await getButton(page, 'Publish').isDisabled(), true);
 });
 
 test('a lesson loads no image, runs no HTML and links only to https', async () => {

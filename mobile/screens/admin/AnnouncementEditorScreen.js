@@ -12,7 +12,7 @@ import { selectClub, selectUser } from '../../src/store/account.js';
 import { selectIsOffline } from '../../src/store/status.js';
 import { formatCount } from '../../src/utils/numberFormat.js';
 import AuthorRow from '../shared/AuthorRow.js';
-import OfflineBanner from '../shared/OfflineBanner.js';
+import EditorOfflineBanner from './EditorOfflineBanner.js';
 
 /** Edits `route.params.post`, or writes a new announcement without it. */
 const AnnouncementEditorScreen = ({ route }) => {
@@ -36,8 +36,8 @@ const AnnouncementEditorScreen = ({ route }) => {
 
     return (
         <Screen
-            title={post ? 'Edit announcement' : 'New announcement'}
-            banner={<OfflineBanner message="Keep writing. You can post when you're back online." />}
+            title="Announcement"
+            banner={<EditorOfflineBanner />}
             footer={
                 <Button
                     label={post ? 'Save changes' : 'Post'}

@@ -74,6 +74,6 @@ export const useEventSave = (event) => {
     );
 };
 
-/** Takes the scope, 'single' or 'following'. */
+/** Takes the scope, 'single' (the default) or 'following'. */
 export const useEventDeletion = (eventId) =>
     useClubMutation(EVENTS_KEY, (apiClient, scope) => deleteEvent(apiClient, eventId, scope));

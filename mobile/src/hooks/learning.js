@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { isBetterResult } from '../../../common/rules/lessons.js';
@@ -7,6 +7,7 @@ import { createContent, deleteContent, fetchContent, replaceContent } from '../a
 import { useApiClient } from '../context/RuntimeContext.js';
 import { selectClub } from '../store/account.js';
 import { selectPendingAttempts } from '../store/quizAttempts.js';
+import { useClubMutation } from './useClubMutation.js';
 import { useClubQueryKey } from './useClubQueryKey.js';
 
 const STALE_TIME_MS = 10 * 60_000;
@@ -60,33 +61,16 @@ export const usePublishedLessons = (queryOptions) => {
     return useContentQuery('lessons', { ...queryOptions, select });
 };
 
-const useContentMutation = (collection, sendRequest) => {
-    const apiClient = useApiClient();
-    const queryClient = useQueryClient();
-    const queryKey = useClubQueryKey(collection);
-    return useMutation({
-        mutationFn: (variables) => sendRequest(apiClient, variables),
-        onSuccess: () => queryClient.invalidateQueries({ queryKey }),
-    });
-};
-
 /**
  * Saves an item under the id that the phone gave it, so a retry creates nothing twice. With a
  * `revision` it fails if the item has since changed (409) or been deleted (404).
  */
 export const useContentSave = (collection) =>
-    useContentMutation(collection, (apiClient, item) =>
+    useClubMutation(collection, (apiClient, item) =>
         item.revision
             ? replaceContent(apiClient, collection, item)
             : createContent(apiClient, collection, item),
     );
 
-export const useContentDeletion = (collection) =>
-    useContentMutation(collection, (apiClient, id) =>
-        deleteContent(apiClient, collection, id).catch((error) => {
-            // Already deleted, by another admin or by a request whose response was lost.
-            if (error.status !== 404) {
-                throw error;
-            }
-        }),
-    );
+export const useContentDeletion = (collection, id) =>
+    useClubMutation(collection, (apiClient) => deleteContent(apiClient, collection, id));

@@ -9,14 +9,7 @@ export const useSendReport = () => {
     const apiClient = useApiClient();
     const { storeItem } = useFeedCache();
     return async (report) => {
-        try {
-            await createReport(apiClient, report);
-        } catch (error) {
-            // A 409 means that an earlier attempt arrived, although its response didn't.
-            if (error.status !== 409) {
-                throw error;
-            }
-        }
+        await createReport(apiClient, report);
         storeItem({ id: report.targetId, myReportState: 'open' });
     };
 };

@@ -1,23 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { capitalize } from 'es-toolkit';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/Button.js';
 import IconButton from '../../../components/IconButton.js';
 import Screen from '../../../components/Screen.js';
-import { useDialogs } from '../../../src/context/DialogHost.js';
 import { useToaster } from '../../../src/context/ToastHost.js';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm.js';
 import { useUnsavedChangesGuard } from '../../../src/hooks/useUnsavedChangesGuard.js';
 import { selectIsOffline } from '../../../src/store/status.js';
-import OfflineBanner from '../../shared/OfflineBanner.js';
+import EditorOfflineBanner from '../EditorOfflineBanner.js';
+import { useDeletionPrompt } from '../useDeletionPrompt.js';
 
 /**
  * The screen, form, Save and Delete of an event or challenge. `children(form)` renders the fields.
- * `deletion` is `{ mutation, message, options: [{ label, scope }] }`, and is absent for a new item.
+ * `deletion` is the argument of `confirmDeletion`, and is absent for a new item.
  */
 const ActivityEditorFrame = ({ noun, schema, defaultValues, saveMutation, deletion, children }) => {
-    const navigation = useNavigation();
-    const dialogs = useDialogs();
     const toaster = useToaster();
     const isOffline = useSelector(selectIsOffline);
     const form = useSchemaForm({
@@ -32,35 +29,9 @@ const ActivityEditorFrame = ({ noun, schema, defaultValues, saveMutation, deleti
 
     const closeEditor = (message) => {
         toaster.showSuccess(message);
-        // The admin may have left while the request was pending.
-        if (navigation.isFocused()) {
-            goBackUnguarded();
-        }
+        goBackUnguarded();
     };
-
-    const deleteItem = async (scope) => {
-        try {
-            await deletion.mutation.mutateAsync(scope);
-        } catch (error) {
-            // After a 404 the item is gone all the same, perhaps by an attempt whose answer was lost.
-            if (error.status !== 404) {
-                toaster.showError(error.message);
-                return;
-            }
-        }
-        closeEditor(`${capitalize(noun)} deleted`);
-    };
-
-    const confirmDeletion = () =>
-        dialogs.showConfirmation({
-            title: `Delete this ${noun}?`,
-            message: deletion.message,
-            options: deletion.options.map(({ label, scope }) => ({
-                label,
-                tone: 'danger',
-                onPress: () => deleteItem(scope),
-            })),
-        });
+    const confirmDeletion = useDeletionPrompt(noun, closeEditor);
 
     const isDisabled = isOffline || deletion?.mutation.isPending;
     const deleteButton = deletion && (
@@ -69,14 +40,14 @@ const ActivityEditorFrame = ({ noun, schema, defaultValues, saveMutation, deleti
             label={`Delete ${noun}`}
             tone="danger"
             disabled={isDisabled || form.isSubmitting}
-            onPress={confirmDeletion}
+            onPress={() => confirmDeletion(deletion)}
         />
     );
     return (
         <Screen
             title={`${deletion ? 'Edit' : 'New'} ${noun}`}
             trailing={deleteButton}
-            banner={<OfflineBanner message="Saving needs a connection. Your changes stay here." />}
+            banner={<EditorOfflineBanner />}
             footer={
                 <Button
                     label={`Save ${noun}`}

@@ -24,7 +24,6 @@ const ChallengeEditorScreen = ({ route }) => {
     const deletion = {
         mutation: useChallengeDeletion(challenge?.id),
         message: "It goes for everyone, along with its ranking. Nobody's logs are changed.",
-        options: [{ label: 'Delete for everyone' }],
     };
     return (
         <ActivityEditorFrame
@@ -34,7 +33,7 @@ const ChallengeEditorScreen = ({ route }) => {
             saveMutation={saveMutation}
             deletion={challenge && deletion}
         >
-            {({ control }) => <ChallengeFields control={control} />}
+            {(form) => <ChallengeFields form={form} />}
         </ActivityEditorFrame>
     );
 };

@@ -3,11 +3,13 @@ import {
     CHALLENGE_METRICS,
     MAX_CHALLENGE_TITLE_LENGTH,
 } from '../../../../common/rules/challengeSchemas.js';
+import { addDays, countDaysBetween } from '../../../../common/rules/days.js';
 import ChipSelect from '../../../components/ChipSelect.js';
 import FormField from '../../../components/FormField.js';
 import Notice from '../../../components/Notice.js';
 import { METRIC_DISPLAYS } from '../../../src/utils/challengeFormat.js';
 import DayField from '../../shared/DayField.js';
+import TitleField from '../TitleField.js';
 import FieldPair from './FieldPair.js';
 
 const METRIC_OPTIONS = CHALLENGE_METRICS.map((value) => ({
@@ -15,18 +17,24 @@ const METRIC_OPTIONS = CHALLENGE_METRICS.map((value) => ({
     label: METRIC_DISPLAYS[value].label,
 }));
 
-const ChallengeFields = ({ control }) => {
-    const [metric, startDate] = useWatch({ control, name: ['metric', 'startDate'] });
+const ChallengeFields = ({ form: { control, setValue } }) => {
+    const [metric, startDate, endDate] = useWatch({
+        control,
+        name: ['metric', 'startDate', 'endDate'],
+    });
     const { hint, icon, unit } = METRIC_DISPLAYS[metric];
+
+    // A first day after the last one moves the last day too, keeping the challenge's length.
+    const changeStartDate = (day) => {
+        if (day > endDate) {
+            setValue('endDate', addDays(day, countDaysBetween(startDate, endDate)));
+        }
+        setValue('startDate', day, { shouldDirty: true });
+    };
+
     return (
         <>
-            <FormField
-                control={control}
-                name="title"
-                label="Title"
-                icon="create-outline"
-                lengthLimit={MAX_CHALLENGE_TITLE_LENGTH}
-            />
+            <TitleField control={control} lengthLimit={MAX_CHALLENGE_TITLE_LENGTH} />
             <FormField
                 control={control}
                 name="metric"
@@ -44,7 +52,13 @@ const ChallengeFields = ({ control }) => {
                 unitLabel={`${unit}s`}
             />
             <FieldPair>
-                <FormField control={control} name="startDate" as={DayField} label="First day" />
+                <FormField
+                    control={control}
+                    name="startDate"
+                    as={DayField}
+                    label="First day"
+                    onChange={changeStartDate}
+                />
                 <FormField
                     control={control}
                     name="endDate"

@@ -28,23 +28,21 @@ const getDefaultValues = (event, initialDay) => {
     };
 };
 
-const listDeletionOptions = (laterEventCount) =>
-    laterEventCount > 0
-        ? [
-              { label: 'Delete only this one', scope: 'single' },
-              {
-                  label: `Delete this and ${formatCount(laterEventCount, 'later event')}`,
-                  scope: 'following',
-              },
-          ]
-        : [{ label: 'Delete for everyone', scope: 'single' }];
+const listSeriesDeletionOptions = ({ laterEvents }) => [
+    { label: 'Delete only this one', scope: 'single' },
+    {
+        label: `Delete this and ${formatCount(laterEvents.length, 'later event')}`,
+        variant: 'tinted',
+        scope: 'following',
+    },
+];
 
 const EventEditor = ({ event, initialDay }) => {
     const saveMutation = useEventSave(event);
     const deletion = {
         mutation: useEventDeletion(event?.id),
         message: "It comes off everyone's calendar the next time their app connects.",
-        options: listDeletionOptions(event?.laterEvents.length),
+        options: event?.laterEvents.length > 0 ? listSeriesDeletionOptions(event) : undefined,
     };
     return (
         <ActivityEditorFrame

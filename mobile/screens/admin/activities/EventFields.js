@@ -6,6 +6,7 @@ import FormField from '../../../components/FormField.js';
 import { formatCount } from '../../../src/utils/numberFormat.js';
 import DateTimeField from '../../shared/DateTimeField.js';
 import DayField from '../../shared/DayField.js';
+import TitleField from '../TitleField.js';
 import FieldPair from './FieldPair.js';
 import RepeatFields from './RepeatFields.js';
 
@@ -30,13 +31,7 @@ const EventFields = ({ form, event }) => {
                     options={listScopeOptions(event)}
                 />
             )}
-            <FormField
-                control={control}
-                name="title"
-                label="Title"
-                icon="create-outline"
-                lengthLimit={EVENT_LIMITS.titleLength}
-            />
+            <TitleField control={control} lengthLimit={EVENT_LIMITS.titleLength} />
             <FieldPair>
                 <FormField control={control} name="day" as={DayField} label="Date" />
                 <FormField

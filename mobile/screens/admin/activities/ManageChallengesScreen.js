@@ -1,32 +1,33 @@
+import EmptyState from '../../../components/EmptyState.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { useChallengesQuery } from '../../../src/hooks/challenges.js';
 import ChallengeSections from '../../club/challenges/ChallengeSections.js';
 import ScrollingPane from '../../club/ScrollingPane.js';
-import ActivityListFrame from './ActivityListFrame.js';
+import AdminListFrame from '../AdminListFrame.js';
 import EditableChallengeRow from './EditableChallengeRow.js';
 
-const EMPTY_STATE = {
-    icon: 'flag-outline',
-    title: 'No challenges yet',
-    message: 'Set the club a goal for sessions, sets or water.',
-};
-
-const ManageChallengesScreen = () => {
+const ManageChallengesScreen = ({ navigation }) => {
     const query = useChallengesQuery();
     return (
-        <ActivityListFrame
-            title="Challenges"
+        <AdminListFrame
+            title="Manage challenges"
+            noun="challenge"
             query={query}
-            emptyState={EMPTY_STATE}
-            createLabel="New challenge"
-            editorRouteName={ROUTES.challengeEditor}
+            onCreate={() => navigation.navigate(ROUTES.challengeEditor)}
         >
             {(challenges) => (
                 <ScrollingPane onRefresh={query.refetch}>
                     <ChallengeSections challenges={challenges} Item={EditableChallengeRow} />
+                    {challenges.length === 0 && (
+                        <EmptyState
+                            icon="flag-outline"
+                            title="No challenges yet"
+                            message="Set the club a goal for sessions, sets or water."
+                        />
+                    )}
                 </ScrollingPane>
             )}
-        </ActivityListFrame>
+        </AdminListFrame>
     );
 };
 

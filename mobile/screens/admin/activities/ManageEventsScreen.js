@@ -1,16 +1,11 @@
+import EmptyState from '../../../components/EmptyState.js';
 import ItemList from '../../../components/ItemList.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { useAllUpcomingEventsQuery } from '../../../src/hooks/events.js';
 import { usePullToRefresh } from '../../../src/hooks/usePullToRefresh.js';
 import { useToday } from '../../../src/hooks/useToday.js';
 import EventRow from '../../club/calendar/EventRow.js';
-import ActivityListFrame from './ActivityListFrame.js';
-
-const EMPTY_STATE = {
-    icon: 'calendar-outline',
-    title: 'No events coming up',
-    message: 'Add a club session or event. It can repeat every week.',
-};
+import AdminListFrame from '../AdminListFrame.js';
 
 const ManageEventsScreen = ({ navigation }) => {
     const today = useToday();
@@ -24,17 +19,27 @@ const ManageEventsScreen = ({ navigation }) => {
         />
     );
     return (
-        <ActivityListFrame
-            title="Events"
+        <AdminListFrame
+            title="Manage events"
+            noun="event"
             query={query}
-            emptyState={EMPTY_STATE}
-            createLabel="New event"
-            editorRouteName={ROUTES.eventEditor}
+            onCreate={() => navigation.navigate(ROUTES.eventEditor)}
         >
             {(events) => (
-                <ItemList data={events} renderItem={renderEvent} refreshControl={refreshControl} />
+                <ItemList
+                    data={events}
+                    renderItem={renderEvent}
+                    refreshControl={refreshControl}
+                    ListEmptyComponent={
+                        <EmptyState
+                            icon="calendar-outline"
+                            title="No events coming up"
+                            message="Add a club session or event. It can repeat every week."
+                        />
+                    }
+                />
             )}
-        </ActivityListFrame>
+        </AdminListFrame>
     );
 };
 

@@ -6,7 +6,7 @@ import Column from '../../../components/Column.js';
 import Notice from '../../../components/Notice.js';
 import Screen from '../../../components/Screen.js';
 import { SECTION_GAP } from '../../../src/theme/index.js';
-import OfflineBanner from '../../shared/OfflineBanner.js';
+import EditorOfflineBanner from '../EditorOfflineBanner.js';
 import { useContentEditor } from './useContentEditor.js';
 
 /** Edits the lesson or pick `id`, or creates it if the club has none with that id. */
@@ -23,7 +23,7 @@ const ContentEditor = ({ contentType, id }) => {
     };
 
     const getSaveButtonProps = ({ published }) => ({
-        disabled: editor.isBusy,
+        disabled: editor.isDisabled,
         isLoading: editor.pendingPublished === published,
         onPress: () => {
             setIsPreviewing(false);
@@ -44,7 +44,7 @@ const ContentEditor = ({ contentType, id }) => {
                 />
             }
             scrollRef={scrollRef}
-            banner={<OfflineBanner message="You can write, but saving needs a connection." />}
+            banner={<EditorOfflineBanner />}
             footer={
                 <ButtonRow>
                     <Button
@@ -75,7 +75,7 @@ const ContentEditor = ({ contentType, id }) => {
                         icon="trash-outline"
                         variant="tinted"
                         tone="danger"
-                        disabled={editor.isBusy}
+                        disabled={editor.isDisabled}
                         onPress={editor.confirmDeletion}
                     />
                 )}

@@ -2,15 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useSelector } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
-import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
 import ItemList from '../../../components/ItemList.js';
-import Screen from '../../../components/Screen.js';
 import { useContentQuery, useFocusRefetchOptions } from '../../../src/hooks/learning.js';
 import { usePullToRefresh } from '../../../src/hooks/usePullToRefresh.js';
 import { selectEditorBackups } from '../../../src/store/editorBackups.js';
-import OfflineBanner from '../../shared/OfflineBanner.js';
-import QueryBoundary from '../../shared/QueryBoundary.js';
+import AdminListFrame from '../AdminListFrame.js';
 import ContentRow from './ContentRow.js';
 
 /** Unfinished work first: items that exist only as a backup on this phone, then drafts. */
@@ -46,31 +43,27 @@ const ContentList = ({ contentType }) => {
     );
 
     return (
-        <Screen
+        <AdminListFrame
             title={listTitle}
-            isScrollable={false}
-            banner={<OfflineBanner message="You can write, but saving needs a connection." />}
-            footer={
-                <Button label={`New ${noun}`} icon="add" onPress={() => openEditor(createUuid())} />
-            }
+            noun={noun}
+            query={query}
+            onCreate={() => openEditor(createUuid())}
         >
-            <QueryBoundary query={query}>
-                {(savedItems) => (
-                    <ItemList
-                        data={listRows(savedItems, backups)}
-                        renderItem={renderItem}
-                        refreshControl={refreshControl}
-                        ListEmptyComponent={
-                            <EmptyState
-                                icon={icon}
-                                title={`No ${collection} yet`}
-                                message="Write the first one. Members see it once you publish it."
-                            />
-                        }
-                    />
-                )}
-            </QueryBoundary>
-        </Screen>
+            {(savedItems) => (
+                <ItemList
+                    data={listRows(savedItems, backups)}
+                    renderItem={renderItem}
+                    refreshControl={refreshControl}
+                    ListEmptyComponent={
+                        <EmptyState
+                            icon={icon}
+                            title={`No ${collection} yet`}
+                            message="Write the first one. Members see it once you publish it."
+                        />
+                    }
+                />
+            )}
+        </AdminListFrame>
     );
 };
 

@@ -1,6 +1,6 @@
 import { capitalize, cloneDeep, isEqual, pick } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useDialogs } from '../../../src/context/DialogHost.js';
 import { useToaster } from '../../../src/context/ToastHost.js';
 import {
@@ -15,6 +15,8 @@ import {
     editorBackupSaved,
     selectEditorBackups,
 } from '../../../src/store/editorBackups.js';
+import { selectIsOffline } from '../../../src/store/status.js';
+import { useDeletionPrompt } from '../useDeletionPrompt.js';
 
 // The item was deleted or changed after the editor opened.
 const CONFLICT_STATUSES = [404, 409];
@@ -37,8 +39,9 @@ export const useContentEditor = ({ contentType, id }) => {
     const store = useStore();
     const dialogs = useDialogs();
     const toaster = useToaster();
+    const isOffline = useSelector(selectIsOffline);
     const saveMutation = useContentSave(collection);
-    const deleteMutation = useContentDeletion(collection);
+    const deleteMutation = useContentDeletion(collection, id);
     const { data: savedItems = [] } = useContentQuery(collection);
     const [openedItem] = useState(() => savedItems.find((item) => item.id === id));
     const [restoredBackup] = useState(() => selectEditorBackups(store.getState())[id]);
@@ -60,6 +63,7 @@ export const useContentEditor = ({ contentType, id }) => {
         toaster.showSuccess(message);
         goBackUnguarded();
     };
+    const confirmDeletion = useDeletionPrompt(noun, closeEditor);
     const showError = (error) => toaster.showError(error.message);
 
     const saveItem = async (item) => {
@@ -112,17 +116,12 @@ export const useContentEditor = ({ contentType, id }) => {
         [subscribe],
     );
 
-    const deleteItem = () =>
-        deleteMutation
-            .mutateAsync(id)
-            .then(() => closeEditor(`${capitalize(noun)} deleted`), showError);
-
     return {
         form,
         isPublished,
         isNew: !openedItem,
         isRestored: Boolean(restoredBackup),
-        isBusy: saveMutation.isPending || deleteMutation.isPending,
+        isDisabled: isOffline || saveMutation.isPending || deleteMutation.isPending,
         /** The `published` value of the save in flight, if there is one. */
         pendingPublished: saveMutation.isPending ? saveMutation.variables.published : undefined,
         submitItem: ({ published }) => {
@@ -130,10 +129,6 @@ export const useContentEditor = ({ contentType, id }) => {
             return form.submit();
         },
         confirmDeletion: () =>
-            dialogs.showConfirmation({
-                title: `Delete this ${noun}?`,
-                message: deletionMessage,
-                options: [{ label: 'Delete', tone: 'danger', onPress: deleteItem }],
-            }),
+            confirmDeletion({ mutation: deleteMutation, message: deletionMessage }),
     };
 };

@@ -1,18 +1,12 @@
 import { LEARNING_LIMITS } from '../../../../common/rules/learningSchemas.js';
 import FormField from '../../../components/FormField.js';
+import TitleField from '../TitleField.js';
 import QuizBuilder from './QuizBuilder.js';
 import TopicField from './TopicField.js';
 
 const LessonFields = ({ form }) => (
     <>
-        <FormField
-            control={form.control}
-            name="title"
-            label="Title"
-            icon="text-outline"
-            isWrapping
-            lengthLimit={LEARNING_LIMITS.titleLength}
-        />
+        <TitleField control={form.control} lengthLimit={LEARNING_LIMITS.titleLength} />
         <FormField control={form.control} name="topic" as={TopicField} />
         <FormField
             control={form.control}

@@ -3,6 +3,7 @@ import { LEARNING_LIMITS } from '../../../../common/rules/learningSchemas.js';
 import { SUMMARY_HEADINGS } from '../../../../common/rules/pickSummary.js';
 import Button from '../../../components/Button.js';
 import FormField from '../../../components/FormField.js';
+import TitleField from '../TitleField.js';
 
 const SUMMARY_TEMPLATE = Object.values(SUMMARY_HEADINGS)
     .map((heading) => `${heading}: `)
@@ -12,14 +13,7 @@ const PickFields = ({ form: { control, setValue } }) => {
     const summary = useWatch({ control, name: 'summary' });
     return (
         <>
-            <FormField
-                control={control}
-                name="title"
-                label="Title"
-                icon="text-outline"
-                isWrapping
-                lengthLimit={LEARNING_LIMITS.titleLength}
-            />
+            <TitleField control={control} lengthLimit={LEARNING_LIMITS.titleLength} />
             <FormField
                 control={control}
                 name="paperUrl"

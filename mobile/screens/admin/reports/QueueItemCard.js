@@ -22,7 +22,7 @@ import ResolutionButtons from './ResolutionButtons.js';
 
 const describeVisibility = ({ isDeleted, hidden }) => {
     if (isDeleted) {
-        return 'Deleted since';
+        return 'Already deleted';
     }
     return hidden ? 'Hidden for now' : 'Still showing';
 };
@@ -94,7 +94,7 @@ const QueueItemCard = ({ item }) => {
                     >
                         {item.targetType === 'post'
                             ? 'See its comments'
-                            : `Under: ${item.post.body}`}
+                            : `Replying to: ${item.post.body}`}
                     </AppText>
                     <Icon name="chevron-forward" size={18} tone="accent" />
                 </Touchable>

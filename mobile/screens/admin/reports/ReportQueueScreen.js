@@ -45,7 +45,7 @@ const ReportQueueScreen = () => {
                                 icon="shield-checkmark-outline"
                                 tone="success"
                                 title="Nothing to review"
-                                message="Reported posts and comments will wait here for you to decide."
+                                message="Anything that members report will wait here for you to decide."
                             />
                         }
                     />
