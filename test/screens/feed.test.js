@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
     COMMENT_BODY,
+    POST_BODY,
     createClubWithComment,
     listBodies,
     listItems,
@@ -28,6 +29,25 @@ test('a member reports a comment and no longer sees it', async () => {
 
     await screen.findByText('You reported this comment');
     expect(screen.queryByText(COMMENT_BODY)).toBeNull();
+});
+
+test('leaving a report that has a reason warns that it is unsent', async () => {
+    const { readers } = await createClubWithComment(app.server);
+    await openClubTab(readers[0]);
+    await pressButton("Options for Priya Nair's announcement");
+    await pressButton(/Report announcement/);
+    await pressControl('radio', /Bullying or unkind/);
+    await pressButton('Back');
+
+    expect(await screen.findByText("Your report hasn't been sent yet.")).toBeOnTheScreen();
+});
+
+test("tapping an announcement's text opens its comments", async () => {
+    const { author } = await createClubWithComment(app.server, 0);
+    await openClubTab(author);
+    fireEvent.press(await screen.findByText(POST_BODY));
+
+    expect(await screen.findByText(COMMENT_BODY)).toBeOnTheScreen();
 });
 
 test('a member deletes their own comment', async () => {

@@ -10,6 +10,13 @@ import { useUnsavedChangesGuard } from '../../../src/hooks/useUnsavedChangesGuar
 import { selectIsOffline } from '../../../src/store/status.js';
 import { CONTROL_HEIGHT, usePalette } from '../../../src/theme/index.js';
 
+const LEAVE_PROMPT = {
+    title: 'Leave without sending?',
+    message: "Your comment hasn't been sent yet.",
+    discardLabel: 'Discard comment',
+    cancelLabel: 'Go back to it',
+};
+
 const CommentComposer = ({ postId, onSent }) => {
     const palette = usePalette();
     const isOffline = useSelector(selectIsOffline);
@@ -27,7 +34,7 @@ const CommentComposer = ({ postId, onSent }) => {
     });
     const { field, fieldState } = useController({ control, name: 'body' });
     const hasText = field.value.trim() !== '';
-    useUnsavedChangesGuard(hasText);
+    useUnsavedChangesGuard(hasText, LEAVE_PROMPT);
 
     return (
         <TextField

@@ -13,7 +13,12 @@ import ReactionButtons from './ReactionButtons.js';
 const PostCard = ({ post, onOpenComments }) => {
     const deletion = usePostDeletion();
     return (
-        <FeedItemCard item={post} targetType="post" onDelete={() => deletion.mutate(post.id)}>
+        <FeedItemCard
+            item={post}
+            targetType="post"
+            onOpen={onOpenComments}
+            onDelete={() => deletion.mutate(post.id)}
+        >
             <Row isWrapping gap={4} style={styles.actions}>
                 <ReactionButtons post={post} />
                 {onOpenComments && (
