@@ -55,7 +55,7 @@ test('C1: a US phone in Los Angeles starts a new leaderboard week on Monday', as
 
     await logSessionOn('2027-01-11');
     await phone.page.clock.fastForward('11:00:00');
-    await waitForText(phone.page, 'Sessions · 11 Jan to 17 Jan');
+    await waitForText(phone.page, 'Sessions · 11 to 17 Jan');
     assert.equal(
         await getLeaderboardRows(phone.page).getAttribute('aria-label'),
         'Rank 1, Sam Carter (you), 1 session',
@@ -112,6 +112,24 @@ test('a member joins a challenge, sees their progress and rank, then leaves', as
     await tapTab(page, 'Challenges');
     await tapButton(page, 'Leave Sets');
     await getButton(page, 'Join Sets').waitFor();
+});
+
+test("moving a challenge's first day past its last keeps its length", async () => {
+    const member = await journey.createMember();
+    await member.api.post(
+        '/challenges',
+        buildChallenge({ startDate: getRelativeDay(0), endDate: getRelativeDay(6) }),
+    );
+    const phone = await journey.openSignedInPhone({ member });
+    await openPane(phone, 'Challenges');
+    await tapButton(phone.page, 'Edit Ten sessions');
+    await tapButton(phone.page, /^First day, /);
+    await phone.pickDate(getRelativeDay(10));
+    await tapButton(phone.page, 'Save challenge');
+    await waitForText(phone.page, 'Challenge saved');
+
+    const [{ startDate, endDate }] = (await member.api.get('/challenges')).items;
+    assert.deepEqual([startDate, endDate], [getRelativeDay(10), getRelativeDay(16)]);
 });
 
 test('a weekly event keeps its local time, and a retried save creates it once', async () => {

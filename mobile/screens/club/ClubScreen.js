@@ -1,11 +1,9 @@
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import IconButton from '../../components/IconButton.js';
+import PinnedSegments from '../../components/PinnedSegments.js';
 import Screen from '../../components/Screen.js';
-import Segments from '../../components/Segments.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { selectClub, selectIsAdmin } from '../../src/store/account.js';
-import { GUTTER } from '../../src/theme/index.js';
 import NoClubScreen from '../shared/NoClubScreen.js';
 import OfflineBanner from '../shared/OfflineBanner.js';
 import AdminToolsButton from './AdminToolsButton.js';
@@ -52,19 +50,15 @@ const ClubScreen = ({ navigation, route }) => {
             trailing={isAdmin && <AdminToolsButton />}
             banner={<OfflineBanner />}
         >
-            <View style={styles.segments}>
-                <Segments
-                    label="Club sections"
-                    options={SEGMENTS}
-                    value={segment.value}
-                    onChange={(value) => navigation.setParams({ segment: value })}
-                />
-            </View>
+            <PinnedSegments
+                label="Club sections"
+                options={SEGMENTS}
+                value={segment.value}
+                onChange={(value) => navigation.setParams({ segment: value })}
+            />
             <segment.Pane key={club.id} />
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({ segments: { paddingHorizontal: GUTTER, paddingTop: GUTTER } });
 
 export default ClubScreen;

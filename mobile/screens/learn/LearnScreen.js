@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import IconButton from '../../components/IconButton.js';
+import PinnedSegments from '../../components/PinnedSegments.js';
 import Screen from '../../components/Screen.js';
-import Segments from '../../components/Segments.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { selectClub, selectIsAdmin } from '../../src/store/account.js';
-import { GUTTER } from '../../src/theme/index.js';
 import NoClubScreen from '../shared/NoClubScreen.js';
 import OfflineBanner from '../shared/OfflineBanner.js';
 import LessonsPane from './lessons/LessonsPane.js';
@@ -45,21 +43,15 @@ const LearnScreen = ({ navigation }) => {
             trailing={isAdmin && <IconButton {...manageAction} />}
             banner={<OfflineBanner />}
         >
-            <View style={styles.segments}>
-                <Segments
-                    label="Learn sections"
-                    options={SEGMENTS}
-                    value={segmentValue}
-                    onChange={setSegmentValue}
-                />
-            </View>
+            <PinnedSegments
+                label="Learn sections"
+                options={SEGMENTS}
+                value={segmentValue}
+                onChange={setSegmentValue}
+            />
             <Pane emptyAction={isAdmin && manageAction} />
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    segments: { paddingHorizontal: GUTTER, paddingTop: GUTTER, paddingBottom: 4 },
-});
 
 export default LearnScreen;

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { countRemainingDays, getChallengeStatus } from '../../../common/rules/challenges.js';
 import { countDaysBetween } from '../../../common/rules/days.js';
+import { formatWithYearIfNeeded } from './dateFormat.js';
 import { formatCount } from './numberFormat.js';
 
 /** How each challenge metric appears on every screen. */
@@ -31,13 +32,16 @@ export const METRIC_DISPLAYS = {
     },
 };
 
-/** "4 Jan to 10 Jan", with the year where it isn't this one. */
+/** "4 to 10 Jan" or "27 Dec 2026 to 25 Jan". No-break spaces keep each date on one line. */
 export const formatDayRange = ({ startDate, endDate }, today) => {
     const formatDay = (day) =>
-        moment(day).format(moment(day).isSame(today, 'year') ? 'D MMM' : 'D MMM YYYY');
-    return startDate === endDate
-        ? formatDay(startDate)
-        : `${formatDay(startDate)} to ${formatDay(endDate)}`;
+        formatWithYearIfNeeded(day, today, 'D MMM').replaceAll(' ', '\u00a0');
+    if (startDate === endDate) {
+        return formatDay(endDate);
+    }
+    const start = moment(startDate);
+    const startText = start.isSame(endDate, 'month') ? start.date() : formatDay(startDate);
+    return `${startText} to ${formatDay(endDate)}`;
 };
 
 /** "Starts in 3 days", "24 days left", "Last day" or "Ended". */

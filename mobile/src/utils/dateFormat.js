@@ -3,7 +3,7 @@ import { DAYS_PER_WEEK, countDaysBetween, toDay } from '../../../common/rules/da
 
 const NAMES_BY_DAY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const formatWithYearIfNeeded = (day, today, pattern) =>
+export const formatWithYearIfNeeded = (day, today, pattern) =>
     moment(day).format(moment(day).isSame(today, 'year') ? pattern : `${pattern} YYYY`);
 
 /** "Yesterday", "Today" or "Tomorrow"; undefined for any other day. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
+import Button from '../../../components/Button.js';
 import EmptyState from '../../../components/EmptyState.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { useChallengesQuery } from '../../../src/hooks/challenges.js';
@@ -23,12 +24,19 @@ const ChallengesPane = () => {
             <QueryBoundary query={query}>
                 {(challenges) =>
                     challenges.length > 0 ? (
-                        <ChallengeSections challenges={challenges} Item={ChallengeCard} />
+                        <>
+                            {isAdmin && <Button variant="tinted" {...createAction} />}
+                            <ChallengeSections challenges={challenges} Item={ChallengeCard} />
+                        </>
                     ) : (
                         <EmptyState
                             icon="flag-outline"
                             title="No challenges yet"
-                            message="When an admin sets one, you can join it here."
+                            message={
+                                isAdmin
+                                    ? 'Set the club a goal for sessions, sets or water.'
+                                    : 'When an admin sets one, you can join it here.'
+                            }
                             action={isAdmin && createAction}
                         />
                     )

@@ -15,6 +15,13 @@ import QuotedText from '../../shared/QuotedText.js';
 import { TARGET_NOUNS } from '../feed/targetNouns.js';
 import ReasonField from './ReasonField.js';
 
+const LEAVE_PROMPT = {
+    title: 'Leave without sending?',
+    message: "Your report hasn't been sent yet.",
+    discardLabel: 'Discard report',
+    cancelLabel: 'Go back to it',
+};
+
 const ReportForm = ({ targetType, item, onSent }) => {
     const isOffline = useSelector(selectIsOffline);
     const { data: members = [] } = useMembersQuery();
@@ -28,7 +35,7 @@ const ReportForm = ({ targetType, item, onSent }) => {
         },
     });
     const [reason, note] = watch(['reason', 'note']);
-    useUnsavedChangesGuard(note.trim() !== '');
+    useUnsavedChangesGuard(reason !== '' || note.trim() !== '', LEAVE_PROMPT);
 
     return (
         <Screen
