@@ -142,7 +142,7 @@ test('an admin deletes a pick', async () => {
     await openPickList(admin);
     await pressButton(/^Is strength training safe/);
     await pressButton('Delete pick');
-    await pressButton('Delete');
+    await pressButton('Delete for everyone');
     await screen.findByText('Pick deleted');
 
     expect((await admin.api.get('/picks')).items).toHaveLength(7);
