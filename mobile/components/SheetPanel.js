@@ -14,6 +14,7 @@ import AppText from './AppText.js';
 import Column from './Column.js';
 import IconButton from './IconButton.js';
 import Row from './Row.js';
+import { useSwipeToClose } from './useSwipeToClose.js';
 
 const ENTRANCE = {
     toValue: 1,
@@ -30,7 +31,9 @@ const SheetPanel = ({ title, message, onClose, children }) => {
     useEffect(() => {
         Animated.timing(progress, ENTRANCE).start();
     }, [progress]);
-    const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
+    const { offsetY, responderProps } = useSwipeToClose(onClose);
+    const entranceY = progress.interpolate({ inputRange: [0, 1], outputRange: [240, 0] });
+    const translateY = Animated.add(entranceY, offsetY);
 
     return (
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -50,13 +53,15 @@ const SheetPanel = ({ title, message, onClose, children }) => {
                     onAccessibilityEscape={onClose}
                     style={[styles.panel, { transform: [{ translateY }] }]}
                 >
-                    <View style={styles.handle} />
-                    <Row style={styles.header}>
-                        <AppText variant="barTitle" role="heading" style={styles.fill}>
-                            {title}
-                        </AppText>
-                        <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
-                    </Row>
+                    <View collapsable={false} {...responderProps}>
+                        <View style={styles.handle} />
+                        <Row style={styles.header}>
+                            <AppText variant="barTitle" role="heading" style={styles.fill}>
+                                {title}
+                            </AppText>
+                            <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
+                        </Row>
+                    </View>
                     <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
                         <Column
                             gap={GUTTER}

@@ -19,7 +19,22 @@ const SwitchRow = ({ isOn, onChange, disabled, ...rowProps }) => {
             />
         </View>
     );
-    return <GroupedRow action={control} {...rowProps} />;
+    const toggleSwitch = () => {
+        if (!disabled) {
+            onChange(!isOn);
+        }
+    };
+    // The label only widens the touch target: screen readers and keyboards use the Switch.
+    return (
+        <GroupedRow
+            action={control}
+            onPress={toggleSwitch}
+            role="none"
+            accessible={false}
+            tabIndex={-1}
+            {...rowProps}
+        />
+    );
 };
 
 const styles = StyleSheet.create({ control: { paddingVertical: 10, paddingHorizontal: 2 } });
