@@ -24,8 +24,7 @@ const ScrollContent = ({
 
     const [revealInput] = useState(() => (input) => {
         focusedInputRef.current = input;
-        // An autoFocus field can gain focus before this ref is set. onLayout then reveals it.
-        viewportRef.current?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
+        viewportRef.current.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
             input.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
                 const overlap =
                     inputTop + inputHeight + FIELD_MARGIN - viewportTop - viewportHeight;

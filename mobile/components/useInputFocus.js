@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef, useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { FieldFocusContext } from './ScrollContent.js';
 
 /** Tracks a TextInput's focus, scrolls it clear of the keyboard, and exposes it as `outerRef`. */
@@ -8,12 +8,16 @@ export const useInputFocus = (outerRef, onBlur) => {
     const [isFocused, setIsFocused] = useState(false);
     useImperativeHandle(outerRef, () => inputRef.current, []);
 
+    // An autoFocus field can gain focus before its ref is set, so `onFocus` is too early.
+    useEffect(() => {
+        if (isFocused) {
+            revealInput(inputRef.current);
+        }
+    }, [isFocused, revealInput]);
+
     const focusProps = {
         ref: inputRef,
-        onFocus: () => {
-            setIsFocused(true);
-            revealInput(inputRef.current);
-        },
+        onFocus: () => setIsFocused(true),
         onBlur: () => {
             setIsFocused(false);
             onBlur?.();
