@@ -42,7 +42,8 @@ test('a rejected drink shows its reason, and Discard removes it', async () => {
     const { page, member } = phone;
     await rejectPushes(page, 'drink');
     await addDrink(phone);
-    await getButton(page, 'See 1 drink').waitFor();
+    await getButton(page, 'Drinks (1)').waitFor();
+    await waitForText(page, 'Not synced');
     await tapButton(page, 'Sync: 1 change not synced');
     await waitForText(page, 'Choose a real date.');
     await tapButton(page, 'Discard');
@@ -51,7 +52,7 @@ test('a rejected drink shows its reason, and Discard removes it', async () => {
     await tapButton(page, 'Close');
 
     await getButton(page, '+250 ml').waitFor();
-    assert.equal(await getButton(page, 'See 1 drink').count(), 0);
+    assert.equal(await getButton(page, 'Drinks (1)').count(), 0);
     assert.equal(await countServerRecords(member), 0);
 });
 

@@ -213,3 +213,13 @@ test('signing out cancels the reminders', async () => {
     await getText(page, 'Create account').waitFor();
     assert.deepEqual(await listReminderTimestamps(phone), []);
 });
+
+test('the buttons stay still on a narrow phone when the target is met', async () => {
+    const { page, openTab } = await journey.openSignedInPhone({ width: 320 });
+    await openTab('Fuel');
+    const initialBox = await getButton(page, '+250 ml').boundingBox();
+    await addOtherAmount(page, '1500');
+    await addOtherAmount(page, '1500');
+    await waitForText(page, 'Nicely done! Target met');
+    assert.deepEqual(await getButton(page, '+250 ml').boundingBox(), initialBox);
+});

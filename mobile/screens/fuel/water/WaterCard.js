@@ -10,6 +10,7 @@ import { useWaterDay } from '../../../src/hooks/water.js';
 import DrinkSheet from './DrinkSheet.js';
 import ExcessNotice from './ExcessNotice.js';
 import QuickAddButtons from './QuickAddButtons.js';
+import WaterStatus from './WaterStatus.js';
 import WaterSummary from './WaterSummary.js';
 
 const WaterCard = ({ day, today, pastDay }) => {
@@ -19,8 +20,9 @@ const WaterCard = ({ day, today, pastDay }) => {
     const drinkCount = waterDay.drinks.length;
     return (
         <Card>
-            <WaterSummary waterDay={waterDay} day={day} today={today} />
+            <WaterSummary waterDay={waterDay} />
             <QuickAddButtons pastDay={pastDay} canSubtract={drinkCount > 0} />
+            <WaterStatus waterDay={waterDay} day={day} today={today} />
             <ExcessNotice waterDay={waterDay} />
             <Row isWrapping gap={0} style={styles.links}>
                 <Button

@@ -17,6 +17,7 @@ import DrinkList from './DrinkList.js';
 import ExcessNotice from './ExcessNotice.js';
 import { formatVolume } from './formatVolume.js';
 import WaterReminderSettings from './WaterReminderSettings.js';
+import WaterStatus from './WaterStatus.js';
 import WaterSummary from './WaterSummary.js';
 
 const WaterScreen = () => {
@@ -34,7 +35,8 @@ const WaterScreen = () => {
     return (
         <Screen title="Water" subtitle={subtitle}>
             <Card>
-                <WaterSummary waterDay={waterDay} day={day} today={today} />
+                <WaterSummary waterDay={waterDay} />
+                <WaterStatus waterDay={waterDay} day={day} today={today} />
                 <ExcessNotice waterDay={waterDay} />
             </Card>
             <DrinkList drinks={waterDay.drinks} pastDay={pastDay} />
