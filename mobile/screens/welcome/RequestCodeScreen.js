@@ -20,7 +20,7 @@ const RequestCodeScreen = ({ navigation, route }) => {
     const { title, header } = CODE_PURPOSES[purpose];
     const isSignUp = purpose === 'signUp';
     const requestCode = useCodeRequest();
-    const { control, submit, isSubmitting } = useSchemaForm({
+    const { control, submit, isSubmitting, setFocus } = useSchemaForm({
         schema: isSignUp ? signUpSchema : magicLinkRequestSchema,
         defaultValues: { displayName: '', email },
         onSubmit: async (details) =>
@@ -40,6 +40,9 @@ const RequestCodeScreen = ({ navigation, route }) => {
                         autoCapitalize="words"
                         autoCorrect={false}
                         lengthLimit={ACCOUNT_LIMITS.displayNameLength.max}
+                        enterKeyHint="next"
+                        submitBehavior="submit"
+                        onSubmitEditing={() => setFocus('email')}
                     />
                 )}
                 <EmailField control={control} enterKeyHint="send" onSubmitEditing={submit} />
