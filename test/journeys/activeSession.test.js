@@ -162,3 +162,39 @@ test('replacing an exercise keeps its ticked sets', async () => {
         isTicked: true,
     });
 });
+
+test('cancelling the end time question keeps the unticked sets', async () => {
+    const { page } = await startRoutine({ 'bench-press': 3 });
+    await getTick(page, FIRST_SET).tap();
+    await page.clock.setFixedTime(Date.now() + 300 * 60_000);
+    await tapButton(page, 'Finish');
+    await tapButton(page, 'Save ticked sets only');
+    await tapButton(page, 'Cancel');
+    await getTick(page, FIRST_SET).waitFor();
+    assert.equal(await page.getByRole('checkbox').count(), 3);
+});
+
+test("a new exercise's name opens its instructions", async () => {
+    const { page } = await startRoutine({ plank: 1 });
+    await page.getByRole('heading', { name: 'Plank' }).tap();
+    await waitForText(page, /^Start light/);
+});
+
+test("an exercise's note is shown in the next session", async () => {
+    const { page } = await startRoutine();
+    await tapButton(page, 'Bench Press options');
+    await tapButton(page, 'Add a note');
+    await page.keyboard.type('Rack on pin 7');
+    await getTick(page, FIRST_SET).tap();
+    await finishSession(page);
+    await tapButton(page, 'Done');
+    await tapButton(page, 'Start Push day');
+    await waitForText(page, 'Last note: Rack on pin 7');
+});
+
+test("a working set is compared with last time's working set after a warm-up is added", async () => {
+    const { page } = await startRoutine({ 'bench-press': 2 });
+    await tapButton(page, `${FIRST_SET} options`);
+    await tapButton(page, 'Mark as warm-up');
+    assert.match(await getTick(page, FIRST_SET).locator('..').innerText(), /55 × 10/);
+});

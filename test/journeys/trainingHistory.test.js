@@ -109,3 +109,20 @@ test("T10: a member's own timed exercise gets a longest time and no weight recor
     await waitForText(page, 'Longest time 2:00');
     assert.doesNotMatch(await page.locator('body').innerText(), /\b0\skg/i);
 });
+
+test('starting an unchanged starter routine from its page keeps the other starters', async () => {
+    const { page } = await journey.openSignedInPhone();
+    await tapRow(page, 'No equipment');
+    await tapButton(page, 'Start');
+    await tapButton(page, 'Minimise session');
+    await tapButton(page, 'Back');
+    await getButton(page, 'Start First dumbbells').waitFor();
+});
+
+test('a routine saved offline is marked as pending', async () => {
+    const { page, goOffline } = await journey.openSignedInPhone();
+    await goOffline();
+    await tapRow(page, 'No equipment');
+    await tapButton(page, 'Save');
+    assert.match(await getButton(page, /^No equipment/).innerText(), /Pending/);
+});

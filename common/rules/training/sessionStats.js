@@ -8,6 +8,10 @@ export const getSetNumber = (sets, index) =>
     sets.slice(0, index + 1).filter((set) => Boolean(set.warmUp) === Boolean(sets[index].warmUp))
         .length;
 
+/** The inverse of `getSetNumber`: the warm-up or working set numbered `setNumber`, if any. */
+export const findSetByNumber = (sets, { warmUp, setNumber }) =>
+    sets.filter((set) => Boolean(set.warmUp) === Boolean(warmUp))[setNumber - 1];
+
 export const getDurationMinutes = ({ startedAt, endedAt }) =>
     Math.max(1, Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / 60_000));
 

@@ -27,6 +27,8 @@ const SessionProgressText = (textProps) => {
         <AppText
             variant="meta"
             tone="soft"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={TABULAR_FIGURES}
             {...textProps}

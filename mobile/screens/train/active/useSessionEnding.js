@@ -15,16 +15,17 @@ export const useSessionEnding = (draftStore) => {
     const dialogs = useDialogs();
     const { flush } = useMemberRuntime();
 
-    const finishAt = (endedAt) => {
+    const finishAt = (endedAt, applyChoice) => {
+        applyChoice();
         const sessionId = draftStore.dispatch(finishSession(endedAt));
         if (sessionId) {
             flush();
             navigation.replace(ROUTES.sessionSummary, { sessionId });
         }
     };
-    const finishNow = () => finishAt(new Date().toISOString());
 
-    const chooseEndTime = () => {
+    const chooseEndTime = (applyChoice) => {
+        const finishNow = () => finishAt(new Date().toISOString(), applyChoice);
         const draft = draftStore.getState();
         if (!isStaleSession(draft, Date.now())) {
             finishNow();
@@ -36,7 +37,7 @@ export const useSessionEnding = (draftStore) => {
             title: 'When did you finish?',
             message: `This session has been open for hours. Last tick: ${lastTickDay}, ${formatClockTime(lastTickAt)}.`,
             options: [
-                { label: 'At my last tick', onPress: () => finishAt(lastTickAt) },
+                { label: 'At my last tick', onPress: () => finishAt(lastTickAt, applyChoice) },
                 { label: 'Just now', variant: 'tinted', onPress: finishNow },
             ],
         });

@@ -8,6 +8,7 @@ import { draftActions, findExercise } from '../../../src/store/training/draftSli
 import {
     selectBests,
     selectExercise,
+    selectPreviousNote,
     selectPreviousSets,
 } from '../../../src/store/training/selectors.js';
 import SortableExerciseHeader from '../SortableExerciseHeader.js';
@@ -33,6 +34,7 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
     const exercise = useSelector((state) => selectExercise(state, exerciseId));
     const bests = useSelector((state) => selectBests(state, exerciseId));
     const previousSets = useSelector((state) => selectPreviousSets(state, exerciseId, startedAt));
+    const previousNote = useSelector((state) => selectPreviousNote(state, exerciseId, startedAt));
 
     const card = useMemo(
         () => ({
@@ -64,10 +66,15 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
     return (
         <Card style={styles.card}>
             <SortableExerciseHeader
+                exerciseId={exerciseId}
                 exercise={exercise}
                 onShowMenu={() => menus.showExerciseMenu({ exerciseKey, exercise })}
             />
-            <ExerciseNote exerciseKey={exerciseKey} exerciseName={exercise.name} />
+            <ExerciseNote
+                exerciseKey={exerciseKey}
+                exerciseName={exercise.name}
+                previousNote={previousNote}
+            />
             <SetHeadings measure={exercise.measure} isTimed={isTimed} weightUnit={weightUnit} />
             {setKeys.map((setKey, index) => (
                 <SetRow key={setKey} card={card} setKey={setKey} index={index} />

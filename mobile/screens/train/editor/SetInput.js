@@ -10,7 +10,7 @@ import {
 
 const MAX_FULL_SIZE_LENGTH = 4;
 
-const SetInput = ({ ref, isTicked, hasError, style, ...inputProps }) => {
+const SetInput = ({ ref, isTicked, hasError, placeholder = '–', style, ...inputProps }) => {
     const styles = useStyles();
     const palette = usePalette();
     const { isFocused, focusProps } = useInputFocus(ref);
@@ -18,7 +18,7 @@ const SetInput = ({ ref, isTicked, hasError, style, ...inputProps }) => {
         <TextInput
             {...focusProps}
             selectTextOnFocus
-            placeholder="–"
+            placeholder={placeholder}
             placeholderTextColor={palette.soft}
             keyboardAppearance={palette.scheme}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -2,6 +2,7 @@ import { memo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isTickedSet, isValidSet } from '../../../../common/rules/training/sessionDraft.js';
+import { findSetByNumber } from '../../../../common/rules/training/sessionStats.js';
 import { parseSetAmount, parseSetWeight } from '../../../../common/rules/training/setInput.js';
 import AppText from '../../../components/AppText.js';
 import { draftActions } from '../../../src/store/training/draftSlice.js';
@@ -17,6 +18,11 @@ import SetTick from './SetTick.js';
 
 const getWeightText = ({ weightText, weightKg }, weightUnit) =>
     weightText ?? (weightKg === 0 ? '' : formatInputValue(weightKg, weightUnit));
+
+const getAmountError = ({ amountText }, isTimed) =>
+    amountText === ''
+        ? `Type your ${isTimed ? 'time' : 'reps'}, then tick.`
+        : parseSetAmount(amountText, isTimed).error;
 
 /** One set. `card` holds what all of an exercise's rows share. */
 const SetRow = ({ card, setKey, index }) => {
@@ -36,11 +42,12 @@ const SetRow = ({ card, setKey, index }) => {
 
     const { set, setNumber, isRecord } = row;
     const isTicked = isTickedSet(set);
+    const previousSet = findSetByNumber(previousSets, { warmUp: set.warmUp, setNumber });
     const setName = `${exercise.name} ${set.warmUp ? 'warm-up' : 'set'} ${setNumber}`;
     const weightError = set.weightKg === null && parseSetWeight(set.weightText, weightUnit).error;
     // A blank field is not an error until the member tries to tick it.
     const isAmountChecked = set.amount === null && (set.amountText !== '' || wasTickRefused);
-    const amountError = isAmountChecked && parseSetAmount(set.amountText, isTimed).error;
+    const amountError = isAmountChecked && getAmountError(set, isTimed);
 
     const toggleTick = () => {
         setWasTickRefused(!isValidSet(set));
@@ -72,7 +79,7 @@ const SetRow = ({ card, setKey, index }) => {
                     maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                     style={SET_COLUMNS.previous}
                 >
-                    {previousSets[index] ? formatCompactSet(previousSets[index], weightUnit) : '–'}
+                    {previousSet ? formatCompactSet(previousSet, weightUnit) : '–'}
                 </AppText>
                 <SetInput
                     aria-label={`${setName} weight`}
@@ -87,6 +94,7 @@ const SetRow = ({ card, setKey, index }) => {
                     ref={amountInputRef}
                     aria-label={`${setName} ${isTimed ? 'time' : 'reps'}`}
                     inputMode="numeric"
+                    placeholder={isTimed ? '0:00' : undefined}
                     value={set.amountText}
                     onChangeText={(text) => dispatch(draftActions.amountTyped({ ...keys, text }))}
                     isTicked={isTicked}

@@ -10,20 +10,18 @@ import { draftActions } from '../../../src/store/training/draftSlice.js';
 import { formatCount } from '../../../src/utils/numberFormat.js';
 
 /**
- * Returns a function that settles the draft's unticked sets with the member, then calls `onComplete`.
+ * Returns a function that asks what to do with unticked sets, then calls `onComplete(applyChoice)`.
+ * The draft is unchanged until `applyChoice()`, so the caller can still cancel without losing rows.
  * With nothing ticked it offers `discardOption`, if there is one.
  */
 export const useDraftCompletion = (draftStore, { onComplete, discardOption }) => {
     const dialogs = useDialogs();
     const toaster = useToaster();
 
-    const completeWithoutUnticked = () => {
-        draftStore.dispatch(draftActions.untickedSetsRemoved());
-        onComplete();
-    };
-    const completeWithAllTicked = () => {
+    const keepTickedSets = () => draftStore.dispatch(draftActions.untickedSetsRemoved());
+    const keepValidSets = () => {
         draftStore.dispatch(draftActions.validSetsTicked());
-        completeWithoutUnticked();
+        keepTickedSets();
     };
 
     return () => {
@@ -34,7 +32,7 @@ export const useDraftCompletion = (draftStore, { onComplete, discardOption }) =>
         const tickAllOption = tickableCount > 0 && {
             label: `Count ${formatCount(tickableCount, 'set')} as done`,
             variant: 'tinted',
-            onPress: completeWithAllTicked,
+            onPress: () => onComplete(keepValidSets),
         };
         const errorMessage = findDraftError(draft);
 
@@ -52,13 +50,13 @@ export const useDraftCompletion = (draftStore, { onComplete, discardOption }) =>
                 title: `${formatCount(untickedSets.length, 'set')} not ticked`,
                 message: 'Only ticked sets are saved.',
                 options: [
-                    { label: 'Save ticked sets only', onPress: completeWithoutUnticked },
+                    { label: 'Save ticked sets only', onPress: () => onComplete(keepTickedSets) },
                     tickAllOption,
                 ],
                 cancelLabel: 'Keep going',
             });
         } else {
-            onComplete();
+            onComplete(keepTickedSets);
         }
     };
 };

@@ -50,7 +50,7 @@ const ExerciseScreen = ({ route }) => {
     const today = useToday();
     const exercise = useSelector((state) => selectExercise(state, exerciseId));
     const history = useSelector((state) => selectExerciseHistory(state, exerciseId));
-    const [pane, setPane] = useState('progress');
+    const [pane, setPane] = useState(history.length > 0 ? 'progress' : 'instructions');
     return (
         <Screen title={exercise.name} isScrollable={false}>
             <View style={styles.segments}>

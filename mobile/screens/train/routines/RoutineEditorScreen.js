@@ -27,7 +27,7 @@ const routineFormSchema = recordSchemas.routine.refine(({ items }) => items.leng
 
 /** Edits `route.params.routine`, which has an id only if it is already saved. */
 const RoutineEditorScreen = ({ route }) => {
-    const routine = route.params?.routine ?? BLANK_ROUTINE;
+    const { routine = BLANK_ROUTINE, isStarter = false } = route.params ?? {};
     const dispatch = useDispatch();
     const dialogs = useDialogs();
     const toaster = useToaster();
@@ -57,6 +57,10 @@ const RoutineEditorScreen = ({ route }) => {
         startSession({ ...data, id });
     });
 
+    // Saving a starter hides the other starters, so trying one unchanged does not save it.
+    const startRoutine = () =>
+        isStarter && !isSaved && !form.formState.isDirty ? startSession(routine) : saveAndStart();
+
     const removeRoutine = () => {
         dispatch(deleteRecord('routine', routineId));
         toaster.showSuccess('Routine deleted');
@@ -69,9 +73,10 @@ const RoutineEditorScreen = ({ route }) => {
             options: [{ label: 'Delete', tone: 'danger', onPress: removeRoutine }],
         });
 
+    const unsavedTitle = isStarter ? 'Starter routine' : 'New routine';
     return (
         <Screen
-            title={isSaved ? 'Edit routine' : 'New routine'}
+            title={isSaved ? 'Edit routine' : unsavedTitle}
             trailing={
                 isSaved && (
                     <IconButton
@@ -83,12 +88,7 @@ const RoutineEditorScreen = ({ route }) => {
             }
             footer={
                 <ButtonRow>
-                    <Button
-                        label="Start"
-                        icon="play"
-                        variant="tinted"
-                        onPress={() => saveAndStart()}
-                    />
+                    <Button label="Start" icon="play" variant="tinted" onPress={startRoutine} />
                     <Button label="Save" onPress={form.submit} />
                 </ButtonRow>
             }

@@ -15,7 +15,11 @@ const RoutineItemCard = ({ item, onChangeSets, onShowMenu }) => {
     const exercise = useSelector((state) => selectExercise(state, exerciseId));
     return (
         <Card style={styles.card}>
-            <SortableExerciseHeader exercise={exercise} onShowMenu={() => onShowMenu(exercise)} />
+            <SortableExerciseHeader
+                exerciseId={exerciseId}
+                exercise={exercise}
+                onShowMenu={() => onShowMenu(exercise)}
+            />
             <Row gap={0} style={styles.stepper}>
                 <IconButton
                     icon="remove-circle-outline"

@@ -9,6 +9,7 @@ import { ROUTES } from '../../../navigation/routes.js';
 import { useSessionStarter } from '../../../src/hooks/useSessionStarter.js';
 import { selectExerciseLookup, selectRoutines } from '../../../src/store/training/selectors.js';
 import { formatCount } from '../../../src/utils/numberFormat.js';
+import PendingBadge from '../../shared/PendingBadge.js';
 
 const describeRoutine = ({ items }) => {
     const setCount = sumBy(items, (item) => item.defaultSets);
@@ -37,8 +38,14 @@ const RoutinesSection = () => {
                     key={routine.id ?? routine.name}
                     icon={isBodyweightOnly(routine) ? 'body-outline' : 'barbell'}
                     title={routine.name}
+                    titleBadge={hasOwnRoutines && <PendingBadge type="routine" id={routine.id} />}
                     subtitle={describeRoutine(routine)}
-                    onPress={() => navigation.navigate(ROUTES.routineEditor, { routine })}
+                    onPress={() =>
+                        navigation.navigate(ROUTES.routineEditor, {
+                            routine,
+                            isStarter: !hasOwnRoutines,
+                        })
+                    }
                     action={
                         <Button
                             label="Start"

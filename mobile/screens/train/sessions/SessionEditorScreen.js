@@ -24,7 +24,8 @@ const SessionEditorScreen = ({ route }) => {
     const goBackUnguarded = useUnsavedChangesGuard(hasChanges);
 
     const requestSave = useDraftCompletion(draftStore, {
-        onComplete: () => {
+        onComplete: (applyChoice) => {
+            applyChoice();
             store.dispatch(saveDraft(draftStore.getState()));
             toaster.showSuccess('Session saved');
             goBackUnguarded();

@@ -9,6 +9,10 @@ import {
 } from '../../../src/store/training/selectors.js';
 import { RECORD_LABELS, formatRecordValue } from '../../../src/utils/trainingFormat.js';
 
+// "Most reps" already names its unit.
+const describeRecord = (kind, value, weightUnit) =>
+    `${RECORD_LABELS[kind]} ${kind === 'reps' ? value : formatRecordValue(kind, value, weightUnit)}`;
+
 const SessionRecords = ({ title, sessionId }) => {
     const records = useSelector((state) => selectSessionRecords(state, sessionId), shallowEqual);
     const getExercise = useSelector(selectExerciseLookup);
@@ -24,7 +28,7 @@ const SessionRecords = ({ title, sessionId }) => {
                     icon={kind === 'oneRepMax' ? 'trending-up' : 'trophy'}
                     tone="warning"
                     title={getExercise(exerciseId).name}
-                    subtitle={`${RECORD_LABELS[kind]} ${formatRecordValue(kind, value, weightUnit)}`}
+                    subtitle={describeRecord(kind, value, weightUnit)}
                     trailing={
                         previousValue ? (
                             <Pill

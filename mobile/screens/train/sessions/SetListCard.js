@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { getSetNumber } from '../../../../common/rules/training/sessionStats.js';
 import AppText from '../../../components/AppText.js';
 import Column from '../../../components/Column.js';
 import GroupedRow from '../../../components/GroupedRow.js';
@@ -19,7 +20,7 @@ const SetListCard = ({ sets, note, ...rowProps }) => {
                 {sets.map((set, index) => (
                     <Row key={index} accessible isWrapping>
                         <AppText variant="metaStrong" tone="faint" style={styles.setNumber}>
-                            {index + 1}
+                            {set.warmUp ? 'W' : getSetNumber(sets, index)}
                         </AppText>
                         <AppText>{formatSet(set, units.weight)}</AppText>
                         {set.warmUp && <Pill label="Warm-up" tone="warning" />}

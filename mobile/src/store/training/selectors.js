@@ -50,10 +50,19 @@ const selectHistoryIndex = createSelector([selectSortedSessions], indexExerciseH
 export const selectExerciseHistory = (state, exerciseId) =>
     selectHistoryIndex(state).get(exerciseId) ?? NO_ITEMS;
 
-/** The exercise's ticked sets in the last session that started before `startedAt`. */
-export const selectPreviousSets = (state, exerciseId, startedAt) => {
+const selectPreviousEntry = (state, exerciseId, startedAt) => {
     const isEarlier = ({ session }) => Date.parse(session.startedAt) < Date.parse(startedAt);
-    return selectExerciseHistory(state, exerciseId).findLast(isEarlier)?.sets ?? NO_ITEMS;
+    return selectExerciseHistory(state, exerciseId).findLast(isEarlier);
+};
+
+/** The exercise's ticked sets in the last session that started before `startedAt`. */
+export const selectPreviousSets = (state, exerciseId, startedAt) =>
+    selectPreviousEntry(state, exerciseId, startedAt)?.sets ?? NO_ITEMS;
+
+/** The exercise's note in the last session that started before `startedAt`. */
+export const selectPreviousNote = (state, exerciseId, startedAt) => {
+    const exercises = selectPreviousEntry(state, exerciseId, startedAt)?.session.exercises;
+    return exercises?.find((exercise) => exercise.exerciseId === exerciseId).note;
 };
 
 export const selectCustomExercises = createSelector([selectAllCustomExercises], (exercises) =>
