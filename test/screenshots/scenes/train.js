@@ -44,7 +44,7 @@ const captureActiveSession = async (page, capture) => {
     await logSet(page, 'Bench Press set 2', { weight: '52.5', reps: '10' });
     await logSet(page, 'Bench Press set 3', { weight: '57.5', reps: '10' });
     await fillField(page, 'Dumbbell Shoulder Press set 1 reps', '120');
-    await page.getByRole('heading', { name: 'Bench Press' }).tap();
+    await page.getByRole('heading', { name: 'Bench Press' }).scrollIntoViewIfNeeded();
     await capture('active');
     for (const [optionName, screenName] of [
         ['Plate helper', 'active-plates'],
