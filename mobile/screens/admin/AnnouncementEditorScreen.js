@@ -36,7 +36,7 @@ const AnnouncementEditorScreen = ({ route }) => {
 
     return (
         <Screen
-            title="Announcement"
+            title={post ? 'Edit post' : 'New post'}
             banner={<EditorOfflineBanner />}
             footer={
                 <Button

@@ -10,7 +10,7 @@ const ManageChallengesScreen = ({ navigation }) => {
     const query = useChallengesQuery();
     return (
         <AdminListFrame
-            title="Manage challenges"
+            title="Challenges"
             noun="challenge"
             query={query}
             onCreate={() => navigation.navigate(ROUTES.challengeEditor)}

@@ -20,7 +20,7 @@ const ManageEventsScreen = ({ navigation }) => {
     );
     return (
         <AdminListFrame
-            title="Manage events"
+            title="Events"
             noun="event"
             query={query}
             onCreate={() => navigation.navigate(ROUTES.eventEditor)}
