@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { logSampleTraining } from '../../dev/sampleClub/steps/training.js';
 import { pressButton, pressControl, setUpApp, typeText } from './support/appHarness.js';
 
 const app = setUpApp();
+
+// Unlike the native driver, the preset's mock reports no final value, so a fade-in would stay at 0.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+    (_animationId, _nodeTag, { toValue }, onEnd) =>
+        setTimeout(() => act(() => onEnd({ finished: true, value: toValue }))),
+);
 
 const launchWithHistory = async () => {
     const member = await app.createMember();
@@ -26,7 +33,8 @@ test('a routine is ticked, finished and summarised', async () => {
     await pressButton('Skip');
     await pressButton('Finish');
     await pressButton('Save ticked sets only');
-    expect(await screen.findByText('Session complete')).toBeVisible();
+    // Android fades the screen in from an opacity of 0.
+    await waitFor(() => expect(screen.getByText('Session complete')).toBeVisible());
 });
 
 test('a removed set comes back with Undo', async () => {
