@@ -1,23 +1,15 @@
+import { mapValues } from 'es-toolkit';
+import { memo } from 'react';
 import { Text } from 'react-native';
-import {
-    MAX_FONT_SCALE,
-    TEXT_VARIANTS,
-    createThemedStyles,
-    usePalette,
-} from '../src/theme/index.js';
+import { MAX_FONT_SCALE, TEXT_VARIANTS, createThemedStyles } from '../src/theme/index.js';
 
 const AppText = ({ variant = 'body', tone = 'text', isCentered = false, style, ...textProps }) => {
     const styles = useStyles();
-    const palette = usePalette();
+    const toneStyles = useToneStyles();
     return (
         <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={[
-                styles[variant],
-                { color: palette[tone] },
-                isCentered && styles.centered,
-                style,
-            ]}
+            style={[styles[variant], toneStyles[tone], isCentered && styles.centered, style]}
             {...textProps}
         />
     );
@@ -28,4 +20,8 @@ const useStyles = createThemedStyles(() => ({
     centered: { textAlign: 'center' },
 }));
 
-export default AppText;
+const useToneStyles = createThemedStyles(({ scheme, avatars, tints, ...colorsByTone }) =>
+    mapValues(colorsByTone, (color) => ({ color })),
+);
+
+export default memo(AppText);

@@ -1,4 +1,5 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { memo } from 'react';
 import { usePalette } from '../src/theme/index.js';
 
 /** A decorative Ionicons glyph. The control around it carries the label. */
@@ -7,4 +8,4 @@ const Icon = ({ name, size = 20, tone = 'text' }) => {
     return <Ionicons name={name} size={size} color={palette[tone]} aria-hidden />;
 };
 
-export default Icon;
+export default memo(Icon);

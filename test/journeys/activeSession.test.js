@@ -150,6 +150,13 @@ test('dragging a handle by touch reorders the exercises for good', async () => {
     assert.equal(await isAbove(page, 'Plank', 'Bench Press'), true);
 });
 
+test("dragging to the screen's edge scrolls the session", async () => {
+    const { page, drag } = await startRoutine({ 'bench-press': 1, squat: 20 });
+    await drag(page.getByTestId('drag-handle').first(), { deltaY: 720 });
+    const { y } = await page.getByRole('heading', { name: 'Squat', exact: true }).boundingBox();
+    assert.ok(y < 57, `Expected Squat to scroll under the top bar, but it is at y = ${y}`);
+});
+
 test('replacing an exercise keeps its ticked sets', async () => {
     const { page } = await startRoutine();
     await getTick(page, FIRST_SET).tap();

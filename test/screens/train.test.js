@@ -37,6 +37,18 @@ test('a routine is ticked, finished and summarised', async () => {
     await waitFor(() => expect(screen.getByText('Session complete')).toBeVisible());
 });
 
+test('a tick redraws no field of another row', async () => {
+    await startPushDay();
+    const getFieldProps = (setNumber) =>
+        screen.getByLabelText(`Bench Press set ${setNumber} weight`).props;
+    await screen.findByLabelText('Bench Press set 1 weight');
+    const [tickedRowProps, otherRowProps] = [1, 2].map(getFieldProps);
+    await pressControl('checkbox', 'Bench Press set 1 done');
+    await screen.findByRole('timer');
+    expect(getFieldProps(1)).not.toBe(tickedRowProps);
+    expect(getFieldProps(2)).toBe(otherRowProps);
+});
+
 test('a removed set comes back with Undo', async () => {
     await startPushDay();
     await pressButton('Bench Press set 3 options');

@@ -1,16 +1,12 @@
 import { countBy, differenceBy } from 'es-toolkit';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { prepareFoodSearch } from '../../../../common/catalog/search.js';
 import BottomSheet from '../../../components/BottomSheet.js';
 import Button from '../../../components/Button.js';
-import EmptyState from '../../../components/EmptyState.js';
-import ItemList from '../../../components/ItemList.js';
-import ListHeading from '../../../components/ListHeading.js';
 import Notice from '../../../components/Notice.js';
 import Screen from '../../../components/Screen.js';
-import SearchField from '../../../components/SearchField.js';
 import { useFoodActions, useFoodEntries } from '../../../src/hooks/food.js';
 import { selectLastEntriesByFoodId } from '../../../src/store/food/selectors.js';
 import { GUTTER } from '../../../src/theme/index.js';
@@ -20,9 +16,7 @@ import { useSelectedDay } from '../useSelectedDay.js';
 import CopyMealRow from './CopyMealRow.js';
 import FoodForm from './FoodForm.js';
 import FoodRow from './FoodRow.js';
-import { useFoodItems } from './useFoodItems.js';
-
-const getItemType = (item) => (item.heading ? 'heading' : 'food');
+import FoodSearch from './FoodSearch.js';
 
 /** The entries that `day` has gained since the screen opened. */
 const useAddedEntries = (day) => {
@@ -35,19 +29,12 @@ const FoodSearchScreen = ({ navigation, route }) => {
     const { meal } = route.params;
     const { day, today, pastDay } = useSelectedDay();
     const { addFood } = useFoodActions();
-    const listRef = useRef(null);
-    const [searchText, setSearchText] = useState('');
     const [selection, setSelection] = useState(null);
-    const query = searchText.trim();
-    const items = useFoodItems({ query, meal, today });
     const lastEntriesByFoodId = useSelector((state) => selectLastEntriesByFoodId(state, today));
     const addedEntries = useAddedEntries(day);
     const addedCountsByFoodId = countBy(addedEntries, ({ foodId }) => foodId);
 
     useEffect(() => navigation.addListener('transitionEnd', prepareFoodSearch), [navigation]);
-    useEffect(() => {
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [query]);
 
     const openSheet = useCallback((food, amount) => setSelection({ food, amount }), []);
     const closeSheet = () => setSelection(null);
@@ -60,18 +47,15 @@ const FoodSearchScreen = ({ navigation, route }) => {
         closeSheet();
     };
 
-    const renderItem = ({ item }) =>
-        item.heading ? (
-            <ListHeading title={item.heading} />
-        ) : (
-            <FoodRow
-                food={item}
-                lastEntry={lastEntriesByFoodId.get(item.id)}
-                addedCount={addedCountsByFoodId[item.id]}
-                onOpen={openSheet}
-                onAdd={addUsualAmount}
-            />
-        );
+    const renderFood = (food) => (
+        <FoodRow
+            food={food}
+            lastEntry={lastEntriesByFoodId.get(food.id)}
+            addedCount={addedCountsByFoodId[food.id]}
+            onOpen={openSheet}
+            onAdd={addUsualAmount}
+        />
+    );
 
     const banner = pastDay && (
         <Notice
@@ -92,27 +76,11 @@ const FoodSearchScreen = ({ navigation, route }) => {
             footer={footer}
             isScrollable={false}
         >
-            <SearchField
-                label="Search foods"
-                value={searchText}
-                onChange={setSearchText}
-                style={styles.searchField}
-            />
-            <ItemList
-                ref={listRef}
-                isFlush
-                data={items}
-                renderItem={renderItem}
-                getItemType={getItemType}
-                ListHeaderComponent={query === '' ? copyRow : null}
-                ListEmptyComponent={
-                    <EmptyState
-                        icon="search"
-                        title="No foods match"
-                        message="Try a simpler word, or add the parts of your meal one by one."
-                        action={{ label: 'Clear search', onPress: () => setSearchText('') }}
-                    />
-                }
+            <FoodSearch
+                meal={meal}
+                today={today}
+                suggestionsHeader={copyRow}
+                renderFood={renderFood}
             />
             {selection && (
                 <BottomSheet title={selection.food.name} onClose={closeSheet}>
@@ -130,7 +98,6 @@ const FoodSearchScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-    searchField: { paddingHorizontal: GUTTER, paddingVertical: 12 },
     copyRow: { paddingHorizontal: GUTTER, paddingBottom: 4 },
 });
 

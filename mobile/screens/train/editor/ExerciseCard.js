@@ -76,8 +76,8 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
                 previousNote={previousNote}
             />
             <SetHeadings measure={exercise.measure} isTimed={isTimed} weightUnit={weightUnit} />
-            {setKeys.map((setKey, index) => (
-                <SetRow key={setKey} card={card} setKey={setKey} index={index} />
+            {setKeys.map((setKey) => (
+                <SetRow key={setKey} card={card} setKey={setKey} />
             ))}
             <Button
                 label="Add set"
@@ -91,6 +91,6 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
     );
 };
 
-const styles = StyleSheet.create({ card: { padding: 0, gap: 0 } });
+const styles = StyleSheet.create({ card: { padding: 0, gap: 0, overflow: 'hidden' } });
 
 export default ExerciseCard;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { TextInput } from 'react-native';
 import { useInputFocus } from '../../../components/useInputFocus.js';
 import {
@@ -55,4 +56,4 @@ const useStyles = createThemedStyles((palette) => ({
     invalidInput: { borderColor: palette.danger },
 }));
 
-export default SetInput;
+export default memo(SetInput);

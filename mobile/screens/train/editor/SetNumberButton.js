@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
@@ -6,10 +7,10 @@ import { MAX_COMPACT_FONT_SCALE, TOUCH_TARGET } from '../../../src/theme/index.j
 import { SET_COLUMNS } from './setColumns.js';
 
 /** Shows the set's number, W for a warm-up or a trophy for a record, and opens its menu. */
-const SetNumberButton = ({ setName, setNumber, isWarmUp, isRecord, onPress }) => (
+const SetNumberButton = ({ setName, setNumber, isWarmUp, isRecord, onShowMenu }) => (
     <Touchable
         aria-label={`${setName} options${isRecord ? ', new record' : ''}`}
-        onPress={onPress}
+        onPress={() => onShowMenu(setName)}
         style={[SET_COLUMNS.number, styles.button]}
     >
         {isRecord ? (
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
     button: { height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });
 
-export default SetNumberButton;
+export default memo(SetNumberButton);

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { isTickedSet, isValidSet } from '../../../../common/rules/training/sessionDraft.js';
@@ -25,13 +25,22 @@ const getAmountError = ({ amountText }, isTimed) =>
         : parseSetAmount(amountText, isTimed).error;
 
 /** One set. `card` holds what all of an exercise's rows share. */
-const SetRow = ({ card, setKey, index }) => {
+const SetRow = ({ card, setKey }) => {
     const { exerciseKey, exercise, isTimed, weightUnit, bests, previousSets } = card;
     const styles = useStyles();
     const { dispatch } = useDraftStore();
     const [wasTickRefused, setWasTickRefused] = useState(false);
     const amountInputRef = useRef(null);
     const keys = { exerciseKey, setKey };
+    // Stable, so that a keystroke redraws only the field that it is typed in.
+    const handlers = useMemo(
+        () => ({
+            typeWeight: (text) => dispatch(draftActions.weightTyped({ exerciseKey, setKey, text })),
+            typeAmount: (text) => dispatch(draftActions.amountTyped({ exerciseKey, setKey, text })),
+            showMenu: (setName) => card.showSetMenu({ setKey, setName }),
+        }),
+        [card, dispatch, exerciseKey, setKey],
+    );
     const row = useDraftSelector(
         (draft) => selectSetRow(draft, { ...keys, measure: exercise.measure, bests }),
         shallowEqual,
@@ -70,7 +79,7 @@ const SetRow = ({ card, setKey, index }) => {
                     setNumber={setNumber}
                     isWarmUp={set.warmUp}
                     isRecord={isRecord}
-                    onPress={() => card.showSetMenu({ set, index, setName })}
+                    onShowMenu={handlers.showMenu}
                 />
                 <AppText
                     variant="meta"
@@ -85,7 +94,7 @@ const SetRow = ({ card, setKey, index }) => {
                     aria-label={`${setName} weight`}
                     inputMode="decimal"
                     value={getWeightText(set, weightUnit)}
-                    onChangeText={(text) => dispatch(draftActions.weightTyped({ ...keys, text }))}
+                    onChangeText={handlers.typeWeight}
                     isTicked={isTicked}
                     hasError={weightError}
                     style={SET_COLUMNS.weight}
@@ -96,7 +105,7 @@ const SetRow = ({ card, setKey, index }) => {
                     inputMode="numeric"
                     placeholder={isTimed ? '0:00' : undefined}
                     value={set.amountText}
-                    onChangeText={(text) => dispatch(draftActions.amountTyped({ ...keys, text }))}
+                    onChangeText={handlers.typeAmount}
                     isTicked={isTicked}
                     hasError={amountError}
                     style={SET_COLUMNS.amount}

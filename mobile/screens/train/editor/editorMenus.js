@@ -1,5 +1,5 @@
 import { isTickedSet } from '../../../../common/rules/training/sessionDraft.js';
-import { draftActions, findExercise } from '../../../src/store/training/draftSlice.js';
+import { draftActions, findExercise, locateSet } from '../../../src/store/training/draftSlice.js';
 import { createMoveOptions } from '../moveOptions.js';
 import { selectExerciseKeys } from './draftSelectors.js';
 
@@ -21,8 +21,9 @@ export const createEditorMenus = ({
             onPress: () => showSheet({ name: 'plates', weightKg: set?.weightKg }),
         };
 
-    const showSetMenu = ({ exerciseKey, exercise, set, index, setName }) => {
-        const keys = { exerciseKey, setKey: set.key };
+    const showSetMenu = ({ exerciseKey, exercise, setKey, setName }) => {
+        const keys = { exerciseKey, setKey };
+        const { set, index } = locateSet(getDraft(), keys);
         const removeSet = () => {
             dispatch(draftActions.setRemoved(keys));
             toaster.showUndo('Set removed', () =>

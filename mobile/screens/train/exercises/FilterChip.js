@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import BottomSheet from '../../../components/BottomSheet.js';
 import Chip from '../../../components/Chip.js';
 import ChipSelect from '../../../components/ChipSelect.js';
@@ -32,4 +32,4 @@ const FilterChip = ({ title, allLabel, choices, value, onChange }) => {
     );
 };
 
-export default FilterChip;
+export default memo(FilterChip);

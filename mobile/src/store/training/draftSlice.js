@@ -19,10 +19,15 @@ export const REST_STEP_SECONDS = 15;
 export const findExercise = (draft, exerciseKey) =>
     draft.exercises.find((exercise) => exercise.key === exerciseKey);
 
-const locateSet = (draft, { exerciseKey, setKey }) => {
+export const locateSet = (draft, { exerciseKey, setKey }) => {
     const exercise = findExercise(draft, exerciseKey);
     const index = exercise.sets.findIndex((set) => set.key === setKey);
-    return { exercise, set: exercise.sets[index], laterSets: exercise.sets.slice(index + 1) };
+    return {
+        exercise,
+        index,
+        set: exercise.sets[index],
+        laterSets: exercise.sets.slice(index + 1),
+    };
 };
 
 const assignKey = (draft, item) => {

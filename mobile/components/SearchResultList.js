@@ -1,0 +1,36 @@
+import { useEffect, useRef } from 'react';
+import ItemList from './ItemList.js';
+import ListHeading from './ListHeading.js';
+
+// Every row can change at each keystroke, so few are drawn beyond the screen's edge.
+const DRAW_DISTANCE = 60;
+
+// Keyed by position, a new result updates the row in its place, and no row is moved or remounted.
+const getPositionKey = (_item, index) => String(index);
+
+const getItemType = (item) => (item.heading ? 'heading' : 'result');
+
+/** Rows of `renderResult(item)` and `{ heading }` items. It returns to the top when `searchKey` changes. */
+const SearchResultList = ({ items, renderResult, searchKey, ...listProps }) => {
+    const listRef = useRef(null);
+    useEffect(() => {
+        listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }, [searchKey]);
+
+    return (
+        <ItemList
+            ref={listRef}
+            isFlush
+            data={items}
+            renderItem={({ item }) =>
+                item.heading ? <ListHeading title={item.heading} /> : renderResult(item)
+            }
+            keyExtractor={getPositionKey}
+            getItemType={getItemType}
+            drawDistance={DRAW_DISTANCE}
+            {...listProps}
+        />
+    );
+};
+
+export default SearchResultList;
