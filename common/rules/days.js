@@ -3,6 +3,7 @@ import moment from 'moment';
 // A day is a 'YYYY-MM-DD' string. Arithmetic runs in UTC, where no day has 23 or 25 hours.
 const DAY_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_WEEK = 7;
+export const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** The local calendar day of a Date, an ISO timestamp or epoch milliseconds. */
 export const toDay = (instant) => moment(instant).format(DAY_FORMAT);
@@ -10,7 +11,9 @@ export const toDay = (instant) => moment(instant).format(DAY_FORMAT);
 /** Local noon of `day`, as a Date. Noon exists on every day; midnight does not. */
 export const toLocalNoon = (day) => moment(day).hour(12).toDate();
 
-export const addDays = (day, dayCount) => moment.utc(day).add(dayCount, 'days').format(DAY_FORMAT);
+// Without moment, whose parsing would dominate a streak of several years.
+export const addDays = (day, dayCount) =>
+    new Date(Date.parse(day) + dayCount * MS_PER_DAY).toISOString().slice(0, DAY_FORMAT.length);
 
 export const countDaysBetween = (startDay, endDay) =>
     moment.utc(endDay).diff(moment.utc(startDay), 'days');

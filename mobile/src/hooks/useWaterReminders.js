@@ -28,7 +28,7 @@ export const useWaterReminders = () => {
     const isOn = useSelector((state) => selectIsChannelOn(state, 'water'));
     const times = useSelector(selectWaterTimes);
     const isTargetMet = useSelector(
-        (state) => selectWaterDayLookup(state)(today, today).isTargetMet,
+        (state) => isOn && selectWaterDayLookup(state)(today, today).isTargetMet,
     );
 
     useEffect(() => {

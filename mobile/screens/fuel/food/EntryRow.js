@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { getEntryFood } from '../../../../common/rules/nutrition.js';
 import AppText from '../../../components/AppText.js';
@@ -23,4 +24,4 @@ const EntryRow = ({ entry, onEdit }) => (
 
 const styles = StyleSheet.create({ protein: { maxWidth: '38%', textAlign: 'right' } });
 
-export default EntryRow;
+export default memo(EntryRow);

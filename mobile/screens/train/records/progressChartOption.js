@@ -1,9 +1,9 @@
 import moment from 'moment';
+import { MS_PER_DAY } from '../../../../common/rules/days.js';
 import { formatDuration } from '../../../../common/rules/training/setInput.js';
 import { toDisplayValue } from '../../../../common/rules/units.js';
 
 const MAX_DAYS_WITH_DAY_LABELS = 300;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The echarts option for a line through `{ date, value }` points, with a dot on the last. */
 export const createProgressChartOption = ({ points, kind, weightUnit, palette }) => {
@@ -12,7 +12,7 @@ export const createProgressChartOption = ({ points, kind, weightUnit, palette })
         Date.parse(date),
         isWeight ? toDisplayValue(value, weightUnit) : value,
     ]);
-    const dayCount = (data.at(-1)[0] - data[0][0]) / DAY_MS;
+    const dayCount = (data.at(-1)[0] - data[0][0]) / MS_PER_DAY;
     const datePattern = dayCount > MAX_DAYS_WITH_DAY_LABELS ? 'MMM YYYY' : 'D MMM';
     const axisLabel = { color: palette.faint, fontSize: 11 };
     return {
@@ -21,7 +21,7 @@ export const createProgressChartOption = ({ points, kind, weightUnit, palette })
         xAxis: {
             type: 'time',
             splitNumber: 3,
-            minInterval: DAY_MS,
+            minInterval: MS_PER_DAY,
             axisLine: { show: false },
             axisTick: { show: false },
             axisLabel: {
