@@ -1,3 +1,4 @@
+import { LONGHAUL_NOTICE } from '../../../common/catalog/longhaulNotice.js';
 import Screen from '../../components/Screen.js';
 import InfoList from '../shared/InfoList.js';
 
@@ -39,10 +40,13 @@ const DESIGN_CREDITS = [
     },
 ];
 
+const LICENCES = [{ title: 'Longhaul Fitness exercises', subtitle: LONGHAUL_NOTICE }];
+
 const CreditsScreen = () => (
     <Screen title="Credits">
         <InfoList label="Data and words" items={DATA_CREDITS} />
         <InfoList label="Font and icons" items={DESIGN_CREDITS} />
+        <InfoList label="Licence" items={LICENCES} />
     </Screen>
 );
 
