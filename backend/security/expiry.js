@@ -1,5 +1,7 @@
+import { MS_PER_DAY } from '../../common/rules/days.js';
+
 export const CODE_LIFETIME_MINUTES = 10;
-const TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+const TOKEN_LIFETIME_MS = 90 * MS_PER_DAY;
 
 export const getCodeExpiry = (now) => new Date(now.getTime() + CODE_LIFETIME_MINUTES * 60 * 1000);
 

@@ -10,8 +10,8 @@ const getPositionKey = (_item, index) => String(index);
 
 const getItemType = (item) => (item.heading ? 'heading' : 'result');
 
-/** Rows of `renderResult(item)` and `{ heading }` items. It returns to the top when `searchKey` changes. */
-const SearchResultList = ({ items, renderResult, searchKey, ...listProps }) => {
+/** Rows of `renderMatch(item)` and `{ heading }` items. It returns to the top when `searchKey` changes. */
+const SearchResultList = ({ items, renderMatch, searchKey, ...listProps }) => {
     const listRef = useRef(null);
     useEffect(() => {
         listRef.current.scrollToOffset({ offset: 0, animated: false });
@@ -23,7 +23,7 @@ const SearchResultList = ({ items, renderResult, searchKey, ...listProps }) => {
             isFlush
             data={items}
             renderItem={({ item }) =>
-                item.heading ? <ListHeading title={item.heading} /> : renderResult(item)
+                item.heading ? <ListHeading title={item.heading} /> : renderMatch(item)
             }
             keyExtractor={getPositionKey}
             getItemType={getItemType}

@@ -21,7 +21,7 @@ const FoodSearch = ({ meal, today, suggestionsHeader, renderFood }) => {
             />
             <SearchResultList
                 items={items}
-                renderResult={renderFood}
+                renderMatch={renderFood}
                 searchKey={query}
                 ListHeaderComponent={query === '' ? suggestionsHeader : null}
                 ListEmptyComponent={

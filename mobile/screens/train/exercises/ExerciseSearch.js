@@ -18,7 +18,7 @@ const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
     const [equipment, setEquipment] = useState();
     const items = usePickerItems({ query, muscleGroup, equipment });
 
-    const renderResult = (exercise) => (
+    const renderMatch = (exercise) => (
         <PickerRow
             exercise={exercise}
             isPicked={pickedIds.includes(exercise.id)}
@@ -51,7 +51,7 @@ const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
             </Column>
             <SearchResultList
                 items={items}
-                renderResult={renderResult}
+                renderMatch={renderMatch}
                 searchKey={[query, muscleGroup, equipment].join()}
                 ListEmptyComponent={
                     <EmptyState

@@ -82,6 +82,7 @@ const RoutineEditorScreen = ({ route }) => {
                     <IconButton
                         icon="trash-outline"
                         label="Delete routine"
+                        tone="danger"
                         onPress={confirmDeletion}
                     />
                 )
