@@ -6,6 +6,7 @@ import { setUpJourney } from './support/journey.js';
 import {
     createBenchPressChange,
     createRoutineChange,
+    dragExercise,
     finishSession,
     getTick,
     openPhoneWithHistory,
@@ -141,9 +142,8 @@ test('a session left open for hours can end at its last tick', async () => {
 
 test('dragging a handle by touch reorders the exercises for good', async () => {
     const { page, drag, relaunch } = await startRoutine({ 'bench-press': 1, plank: 1 });
-    const handles = page.getByTestId('drag-handle');
     await getTick(page, FIRST_SET).tap();
-    await drag(handles.nth(1), { to: handles.nth(0) });
+    await dragExercise({ page, drag }, 1, { to: page.getByTestId('drag-handle').first() });
     await getTick(page, FIRST_SET).tap();
     await relaunch();
     await getTick(page, FIRST_SET).waitFor();
@@ -152,7 +152,7 @@ test('dragging a handle by touch reorders the exercises for good', async () => {
 
 test("dragging to the screen's edge scrolls the session", async () => {
     const { page, drag } = await startRoutine({ 'bench-press': 1, squat: 20 });
-    await drag(page.getByTestId('drag-handle').first(), { deltaY: 720 });
+    await dragExercise({ page, drag }, 0, { deltaY: 720 });
     const { y } = await page.getByRole('heading', { name: 'Squat', exact: true }).boundingBox();
     assert.ok(y < 57, `Expected Squat to scroll under the top bar, but it is at y = ${y}`);
 });

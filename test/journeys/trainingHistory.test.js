@@ -14,6 +14,7 @@ import {
     addExercises,
     createBenchPressChange,
     fetchRecords,
+    dragExercise,
     finishSession,
     getTick,
     logSet,
@@ -76,8 +77,7 @@ test('a new routine is reordered by dragging, and starts with its default sets',
     await fillField(page, 'Routine name', 'Tuesday');
     await addExercises(page, ['Squat', 'Push-Up']);
     await tapButton(page, 'One set fewer of Squat');
-    const handles = page.getByTestId('drag-handle');
-    await drag(handles.nth(1), { to: handles.nth(0) });
+    await dragExercise({ page, drag }, 1, { to: page.getByTestId('drag-handle').first() });
     await tapButton(page, 'One set fewer of Squat');
     await tapButton(page, 'Save');
     await tapButton(page, 'Start Tuesday');

@@ -45,6 +45,16 @@ export const readSet = async (page, setName) => ({
     isTicked: await getTick(page, setName).isChecked(),
 });
 
+/** Drags the handle of the exercise at `index`. `destination` is that of the phone's `drag`. */
+export const dragExercise = async ({ page, drag }, index, destination) => {
+    const handle = page.getByTestId('drag-handle').nth(index);
+    // The list ignores drags until it has measured its cards and positioned them absolutely.
+    await handle
+        .locator('xpath=ancestor::*[position() < 10][contains(@style, "position: absolute")]')
+        .waitFor();
+    await drag(handle, destination);
+};
+
 export const finishSession = async (page) => {
     await tapButton(page, 'Finish');
     await waitForText(page, 'Session complete');
