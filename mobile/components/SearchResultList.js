@@ -2,8 +2,9 @@ import { useEffect, useRef } from 'react';
 import ItemList from './ItemList.js';
 import ListHeading from './ListHeading.js';
 
-// Every row can change at each keystroke, so few are drawn beyond the screen's edge.
+// Every row can change at each keystroke, so few are kept beyond the edge or under the keyboard.
 const DRAW_DISTANCE = 60;
+const MAX_SPARE_ROW_COUNT = 0;
 
 // Keyed by position, a new result updates the row in its place, and no row is moved or remounted.
 const getPositionKey = (_item, index) => String(index);
@@ -28,6 +29,7 @@ const SearchResultList = ({ items, renderMatch, searchKey, ...listProps }) => {
             keyExtractor={getPositionKey}
             getItemType={getItemType}
             drawDistance={DRAW_DISTANCE}
+            maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
             {...listProps}
         />
     );
