@@ -12,15 +12,12 @@ import SessionProgressText from './SessionProgressText.js';
 import { useActiveDraftStore } from './useActiveDraftStore.js';
 import { useSessionEnding } from './useSessionEnding.js';
 
-const runAfterPaint = (callback) => requestAnimationFrame(() => setTimeout(callback));
-
 const ActiveSession = ({ onMinimize }) => {
     const draftStore = useDraftStore();
     const name = useDraftSelector((draft) => draft.name.trim());
     const { requestFinish, requestDiscard } = useSessionEnding(draftStore);
-    // The tick shows first. The rest bar and its alert follow a frame later.
     const startRestAfterTick = useCallback(
-        (exerciseId) => runAfterPaint(() => draftStore.dispatch(startRest(exerciseId))),
+        (exerciseId) => draftStore.dispatch(startRest(exerciseId)),
         [draftStore],
     );
 

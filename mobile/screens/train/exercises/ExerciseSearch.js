@@ -16,7 +16,7 @@ const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
     const [query, setQuery] = useState('');
     const [muscleGroup, setMuscleGroup] = useState();
     const [equipment, setEquipment] = useState();
-    const items = usePickerItems({ query, muscleGroup, equipment });
+    const items = usePickerItems({ query: query.trim(), muscleGroup, equipment });
 
     const renderMatch = (exercise) => (
         <PickerRow

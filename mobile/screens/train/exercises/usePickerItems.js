@@ -22,7 +22,7 @@ export const usePickerItems = ({ query, muscleGroup, equipment }) => {
     const sessions = useSelector(selectSortedSessions);
     return useMemo(() => {
         const exercises = findExercises(query, { muscleGroup, equipment, customExercises });
-        if (query.trim() !== '') {
+        if (query !== '') {
             return exercises;
         }
         const recentIds = listRecentExerciseIds(sessions);
