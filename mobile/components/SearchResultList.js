@@ -1,6 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, useEffect, useRef, useState } from 'react';
 import ItemList from './ItemList.js';
 import ListHeading from './ListHeading.js';
+import ScrollContent from './ScrollContent.js';
 
 // Every row can change at each keystroke, so few are kept beyond the edge or under the keyboard.
 const DRAW_DISTANCE = 60;
@@ -11,12 +13,11 @@ const getPositionKey = (_item, index) => String(index);
 
 const getItemType = (item) => (item.heading ? 'heading' : 'result');
 
-/** Rows of `renderMatch(item)` and `{ heading }` items. It returns to the top when `searchKey` changes. */
-const SearchResultList = ({ items, renderMatch, searchKey, ...listProps }) => {
+const ResultRows = memo(({ items, renderMatch, header }) => {
     const listRef = useRef(null);
     useEffect(() => {
         listRef.current.scrollToOffset({ offset: 0, animated: false });
-    }, [searchKey]);
+    }, [items]);
 
     return (
         <ItemList
@@ -30,8 +31,22 @@ const SearchResultList = ({ items, renderMatch, searchKey, ...listProps }) => {
             getItemType={getItemType}
             drawDistance={DRAW_DISTANCE}
             maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
-            {...listProps}
+            ListHeaderComponent={header}
         />
+    );
+});
+
+/** Rows of `renderMatch(item)` and `{ heading }` items, or `emptyState` if there are none. */
+const SearchResultList = ({ items, emptyState, ...rowProps }) => {
+    // Many keystrokes leave the results as they were, and then the list is not redrawn.
+    const [shownItems, setShownItems] = useState(items);
+    if (!isEqual(items, shownItems)) {
+        setShownItems(items);
+    }
+    return items.length > 0 ? (
+        <ResultRows items={shownItems} {...rowProps} />
+    ) : (
+        <ScrollContent>{emptyState}</ScrollContent>
     );
 };
 

@@ -22,9 +22,8 @@ const FoodSearch = ({ meal, today, suggestionsHeader, renderFood }) => {
             <SearchResultList
                 items={items}
                 renderMatch={renderFood}
-                searchKey={query}
-                ListHeaderComponent={query === '' ? suggestionsHeader : null}
-                ListEmptyComponent={
+                header={query === '' ? suggestionsHeader : null}
+                emptyState={
                     <EmptyState
                         icon="search"
                         title="No foods match"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { EQUIPMENT_TYPES, MUSCLE_GROUPS } from '../../../../common/catalog/exercises.js';
 import Column from '../../../components/Column.js';
@@ -18,13 +18,16 @@ const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
     const [equipment, setEquipment] = useState();
     const items = usePickerItems({ query: query.trim(), muscleGroup, equipment });
 
-    const renderMatch = (exercise) => (
-        <PickerRow
-            exercise={exercise}
-            isPicked={pickedIds.includes(exercise.id)}
-            onToggle={onToggle}
-            onShowDetails={onShowDetails}
-        />
+    const renderMatch = useCallback(
+        (exercise) => (
+            <PickerRow
+                exercise={exercise}
+                isPicked={pickedIds.includes(exercise.id)}
+                onToggle={onToggle}
+                onShowDetails={onShowDetails}
+            />
+        ),
+        [pickedIds, onToggle, onShowDetails],
     );
     const createExercise = () => onCreate({ name: query.trim(), muscleGroup, equipment });
 
@@ -52,8 +55,7 @@ const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
             <SearchResultList
                 items={items}
                 renderMatch={renderMatch}
-                searchKey={[query, muscleGroup, equipment].join()}
-                ListEmptyComponent={
+                emptyState={
                     <EmptyState
                         icon="search"
                         title="No exercises match"
