@@ -1,4 +1,8 @@
+import { useState } from 'react';
 import { LONGHAUL_NOTICE } from '../../../common/catalog/longhaulNotice.js';
+import GroupedRow from '../../components/GroupedRow.js';
+import Icon from '../../components/Icon.js';
+import RowGroup from '../../components/RowGroup.js';
 import Screen from '../../components/Screen.js';
 import InfoList from '../shared/InfoList.js';
 
@@ -40,13 +44,33 @@ const DESIGN_CREDITS = [
     },
 ];
 
-const LICENCES = [{ title: 'Longhaul Fitness exercises', subtitle: LONGHAUL_NOTICE }];
+const LicenceCard = () => {
+    const [isExpanded, setIsExpanded] = useState(false);
+    return (
+        <RowGroup>
+            <GroupedRow
+                icon="document-outline"
+                title="Longhaul Fitness licence"
+                aria-expanded={isExpanded}
+                onPress={() => setIsExpanded(!isExpanded)}
+                trailing={
+                    <Icon
+                        name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                        size={18}
+                        tone="faint"
+                    />
+                }
+            />
+            {isExpanded && <GroupedRow title={LONGHAUL_NOTICE} titleVariant="meta" />}
+        </RowGroup>
+    );
+};
 
 const CreditsScreen = () => (
     <Screen title="Credits">
         <InfoList label="Data and words" items={DATA_CREDITS} />
         <InfoList label="Font and icons" items={DESIGN_CREDITS} />
-        <InfoList label="Licence" items={LICENCES} />
+        <LicenceCard />
     </Screen>
 );
 
