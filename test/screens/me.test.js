@@ -76,6 +76,13 @@ test.each([
     expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+test("Credits holds the exercise facts' licence in full", async () => {
+    await openMeTab();
+    await pressButton('Credits');
+    await pressButton('Longhaul Fitness licence');
+    expect(await screen.findByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
+
 test('a failed write shows an error, and no share sheet or success', async () => {
     const { fileSharer } = (await openMeTab()).services;
     fileSharer.writeFile = () => Promise.reject(new Error('ENOSPC'));

@@ -40,9 +40,9 @@ const captureActiveSession = async (page, capture) => {
     await tapButton(page, 'Add set to Bench Press');
     await tapButton(page, 'Bench Press set 1 options');
     await tapButton(page, 'Mark as warm-up');
-    await logSet(page, 'Bench Press set 1', { weight: '20', reps: '12' });
-    await logSet(page, 'Bench Press set 2', { weight: '52.5', reps: '10' });
-    await logSet(page, 'Bench Press set 3', { weight: '57.5', reps: '10' });
+    await logSet(page, 'Bench Press warm-up 1', { weight: '20', reps: '12' });
+    await logSet(page, 'Bench Press set 1', { weight: '52.5', reps: '10' });
+    await logSet(page, 'Bench Press set 2', { weight: '57.5', reps: '10' });
     await fillField(page, 'Dumbbell Shoulder Press set 1 reps', '120');
     await page.getByRole('heading', { name: 'Bench Press' }).scrollIntoViewIfNeeded();
     await capture('active');
