@@ -6,8 +6,7 @@ import { suggestFoods } from '../../../../common/rules/foodHistory.js';
 import { selectRecentFoodEntries } from '../../../src/store/food/selectors.js';
 import { MEAL_NAMES } from '../../../src/utils/foodFormat.js';
 
-const prependHeading = (heading, foods) =>
-    foods.length > 0 ? [{ id: heading, heading }, ...foods] : [];
+const prependHeading = (heading, foods) => (foods.length > 0 ? [{ heading }, ...foods] : []);
 
 const listSuggestionItems = (recentEntries, meal) => {
     const { frequentFoods, recentFoods } = suggestFoods(recentEntries, meal);
@@ -20,7 +19,7 @@ const listSuggestionItems = (recentEntries, meal) => {
     ];
 };
 
-/** The search screen's rows: foods and, before any typing, `{ id, heading }` items. */
+/** The search screen's rows: foods and, before any typing, `{ heading }` items. */
 export const useFoodItems = ({ query, meal, today }) => {
     const recentEntries = useSelector((state) => selectRecentFoodEntries(state, today));
     // Computed once per visit, so that adding a food does not reorder the rows between two taps.

@@ -13,10 +13,11 @@ import { usePickerItems } from './usePickerItems.js';
 
 /** The search field, filters and results. `onCreate` gets what the search says of a new exercise. */
 const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
-    const [query, setQuery] = useState('');
+    const [searchText, setSearchText] = useState('');
     const [muscleGroup, setMuscleGroup] = useState();
     const [equipment, setEquipment] = useState();
-    const items = usePickerItems({ query: query.trim(), muscleGroup, equipment });
+    const query = searchText.trim();
+    const items = usePickerItems({ query, muscleGroup, equipment });
 
     const renderMatch = useCallback(
         (exercise) => (
@@ -29,12 +30,12 @@ const ExerciseSearch = ({ pickedIds, onToggle, onShowDetails, onCreate }) => {
         ),
         [pickedIds, onToggle, onShowDetails],
     );
-    const createExercise = () => onCreate({ name: query.trim(), muscleGroup, equipment });
+    const createExercise = () => onCreate({ name: query, muscleGroup, equipment });
 
     return (
         <>
             <Column gap={6} style={styles.controls}>
-                <SearchField label="Search exercises" value={query} onChange={setQuery} />
+                <SearchField label="Search exercises" value={searchText} onChange={setSearchText} />
                 <Row isWrapping>
                     <FilterChip
                         title="Muscle group"

@@ -16,7 +16,7 @@ const listRecentExerciseIds = (sortedSessions) => {
     return uniq(exercises.map(({ exerciseId }) => exerciseId)).slice(0, MAX_RECENT_EXERCISE_COUNT);
 };
 
-/** The picker's rows: exercises, and `{ id, heading }` items that part recent ones from the rest. */
+/** The picker's rows: exercises, and `{ heading }` items that part recent ones from the rest. */
 export const usePickerItems = ({ query, muscleGroup, equipment }) => {
     const customExercises = useSelector(selectCustomExercises);
     const sessions = useSelector(selectSortedSessions);
@@ -33,9 +33,9 @@ export const usePickerItems = ({ query, muscleGroup, equipment }) => {
             return exercises;
         }
         return [
-            { id: 'recent', heading: 'Recent' },
+            { heading: 'Recent' },
             ...recentExercises.sort((a, b) => recentIds.indexOf(a.id) - recentIds.indexOf(b.id)),
-            { id: 'library', heading: 'Library' },
+            { heading: 'Library' },
             ...otherExercises,
         ];
     }, [query, muscleGroup, equipment, customExercises, sessions]);
