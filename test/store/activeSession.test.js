@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { findDraftError, isStaleSession } from '../../common/rules/training/sessionDraft.js';
 import { selectRecords } from '../../mobile/src/store/logs/selectors.js';
 import { savePreferences } from '../../mobile/src/store/preferences.js';
-import { adjustRest, finishSession, startRest } from '../../mobile/src/store/training/actions.js';
+import { adjustRest, finishSession } from '../../mobile/src/store/training/actions.js';
 import { draftActions } from '../../mobile/src/store/training/draftSlice.js';
 import { selectRestSeconds } from '../../mobile/src/store/training/selectors.js';
 import { openTrainingStore } from './support/trainingStore.js';
@@ -111,15 +111,28 @@ test('a session is stale two hours after its last tick', async (t) => {
 
 test('an adjusted rest is remembered for that exercise only', async (t) => {
     const training = await repeatBenchPress(t, [60]);
-    training.dispatch(startRest('bench-press'));
+    training.tickSet(0, 90);
     training.dispatch(adjustRest(15));
     assert.equal(selectRestSeconds(training.getState(), 'bench-press'), 105);
     assert.equal(selectRestSeconds(training.getState(), 'squat'), 90);
 });
 
-test('no rest starts while the timer is off', async (t) => {
+test('the rest length is 0 while the timer is off', async (t) => {
     const training = await repeatBenchPress(t, [60]);
     training.dispatch(savePreferences({ isRestTimerOn: false }));
-    training.dispatch(startRest('bench-press'));
+    assert.equal(selectRestSeconds(training.getState(), 'bench-press'), 0);
+});
+
+test('a rest ends its length after the tick', async (t) => {
+    const training = await repeatBenchPress(t, [60]);
+    training.tickSet(0, 90);
+    const { rest, lastTickAt } = training.getState().activeSession;
+    assert.equal(rest.endsAtMs, Date.parse(lastTickAt) + 90_000);
+});
+
+test('a tick with a rest length of 0 ends the running rest', async (t) => {
+    const training = await repeatBenchPress(t, [60, 60]);
+    training.tickSet(0, 90);
+    training.tickSet(1, 0);
     assert.equal(training.getState().activeSession.rest, undefined);
 });

@@ -27,10 +27,10 @@ export const createDraftDriver = (getDraft, dispatch) => {
             [...text].forEach((_, end) => typeWeight(index, text.slice(0, end + 1))),
         typeAmount: (index, text) =>
             dispatch(draftActions.amountTyped({ ...getKeys(index), text })),
-        tickSet: (index) =>
-            dispatch(
-                draftActions.setTicked({ ...getKeys(index), tickedAt: new Date().toISOString() }),
-            ),
+        tickSet: (index, restSeconds) => {
+            const tickedAt = new Date().toISOString();
+            dispatch(draftActions.setTicked({ ...getKeys(index), tickedAt, restSeconds }));
+        },
     };
 };
 
@@ -42,6 +42,7 @@ export const openTrainingStore = async (testContext, storage = createFakeService
     dispatch(accountReceived({ user: { id: MEMBER_ID }, club: null, targets: null }));
     return {
         storage,
+        store,
         flush,
         dispatch,
         getState,

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { Provider as StoreProvider } from 'react-redux';
+import { Provider as StoreProvider, useStore } from 'react-redux';
 import Button from '../../../components/Button.js';
 import IconButton from '../../../components/IconButton.js';
 import Screen from '../../../components/Screen.js';
-import { startRest } from '../../../src/store/training/actions.js';
+import { selectRestSeconds } from '../../../src/store/training/selectors.js';
 import { DraftStoreContext, useDraftSelector, useDraftStore } from '../editor/draftStore.js';
 import SessionEditor from '../editor/SessionEditor.js';
 import RestBar from './RestBar.js';
@@ -13,12 +13,13 @@ import { useActiveDraftStore } from './useActiveDraftStore.js';
 import { useSessionEnding } from './useSessionEnding.js';
 
 const ActiveSession = ({ onMinimize }) => {
+    const store = useStore();
     const draftStore = useDraftStore();
     const name = useDraftSelector((draft) => draft.name.trim());
     const { requestFinish, requestDiscard } = useSessionEnding(draftStore);
-    const startRestAfterTick = useCallback(
-        (exerciseId) => draftStore.dispatch(startRest(exerciseId)),
-        [draftStore],
+    const getRestSeconds = useCallback(
+        (exerciseId) => selectRestSeconds(store.getState(), exerciseId),
+        [store],
     );
 
     return (
@@ -35,7 +36,7 @@ const ActiveSession = ({ onMinimize }) => {
             isScrollable={false}
         >
             <SessionEditor
-                onTick={startRestAfterTick}
+                getRestSeconds={getRestSeconds}
                 footer={
                     <Button
                         label="Discard session"

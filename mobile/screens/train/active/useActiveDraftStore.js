@@ -1,22 +1,8 @@
 import { useLayoutEffect, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectPreferences } from '../../../src/store/preferences.js';
+import { createActiveDraftStore } from '../../../src/store/training/activeDraftStore.js';
 import { draftActions } from '../../../src/store/training/draftSlice.js';
-import { selectActiveSession } from '../../../src/store/training/selectors.js';
-
-// While the screen animates away after Finish, it keeps its last draft and ignores taps.
-const createActiveDraftStore = (store) => {
-    const getActiveSession = () => selectActiveSession(store.getState());
-    let lastDraft = getActiveSession();
-    return {
-        subscribe: store.subscribe,
-        getState: () => {
-            lastDraft = getActiveSession() ?? lastDraft;
-            return lastDraft;
-        },
-        dispatch: (action) => getActiveSession() && store.dispatch(action),
-    };
-};
 
 /** The active session as a draft store, kept in the member's current units. */
 export const useActiveDraftStore = () => {

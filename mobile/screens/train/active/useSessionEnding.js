@@ -13,11 +13,11 @@ import { useDraftCompletion } from '../editor/useDraftCompletion.js';
 export const useSessionEnding = (draftStore) => {
     const navigation = useNavigation();
     const dialogs = useDialogs();
-    const { flush } = useMemberRuntime();
+    const { store, flush } = useMemberRuntime();
 
     const finishAt = (endedAt, applyChoice) => {
         applyChoice();
-        const sessionId = draftStore.dispatch(finishSession(endedAt));
+        const sessionId = store.dispatch(finishSession(endedAt));
         if (sessionId) {
             flush();
             navigation.replace(ROUTES.sessionSummary, { sessionId });

@@ -16,20 +16,16 @@ import { selectWeightUnit } from './draftSelectors.js';
 import { useDraftSelector, useDraftStore } from './draftStore.js';
 import ExerciseNote from './ExerciseNote.js';
 import SetHeadings from './SetHeadings.js';
-import SetRow from './SetRow.js';
+import SetList from './SetList.js';
 
 /** Redraws when a set is added or removed, but not when one is typed in or ticked. */
-const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
+const ExerciseCard = ({ exerciseKey, menus, getRestSeconds }) => {
     const { dispatch } = useDraftStore();
     // The sortable list unmounts a card one render after its exercise is removed.
-    const { exerciseId, isTimed, startedAt } = useDraftSelector((draft) => {
-        const { exerciseId, isTimed } = findExercise(draft, exerciseKey) ?? {};
-        return { exerciseId, isTimed, startedAt: draft.startedAt };
+    const { exerciseId, isTimed, setCount, startedAt } = useDraftSelector((draft) => {
+        const { exerciseId, isTimed, sets } = findExercise(draft, exerciseKey) ?? {};
+        return { exerciseId, isTimed, setCount: sets?.length, startedAt: draft.startedAt };
     }, shallowEqual);
-    const setKeys = useDraftSelector(
-        (draft) => findExercise(draft, exerciseKey)?.sets.map(({ key }) => key),
-        shallowEqual,
-    );
     const weightUnit = useDraftSelector(selectWeightUnit);
     const exercise = useSelector((state) => selectExercise(state, exerciseId));
     const bests = useSelector((state) => selectBests(state, exerciseId));
@@ -44,7 +40,7 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
             weightUnit,
             bests,
             previousSets,
-            onTick: () => onTick?.(exerciseId),
+            getRestSeconds: () => getRestSeconds?.(exerciseId),
             showSetMenu: (row) => menus.showSetMenu({ exerciseKey, exercise, ...row }),
         }),
         [
@@ -56,10 +52,10 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
             bests,
             previousSets,
             menus,
-            onTick,
+            getRestSeconds,
         ],
     );
-    if (!setKeys) {
+    if (!exerciseId) {
         return null;
     }
 
@@ -76,15 +72,13 @@ const ExerciseCard = ({ exerciseKey, menus, onTick }) => {
                 previousNote={previousNote}
             />
             <SetHeadings measure={exercise.measure} isTimed={isTimed} weightUnit={weightUnit} />
-            {setKeys.map((setKey) => (
-                <SetRow key={setKey} card={card} setKey={setKey} />
-            ))}
+            <SetList card={card} />
             <Button
                 label="Add set"
                 aria-label={`Add set to ${exercise.name}`}
                 icon="add"
                 variant="plain"
-                disabled={setKeys.length >= RECORD_LIMITS.setsPerExercise.max}
+                disabled={setCount >= RECORD_LIMITS.setsPerExercise.max}
                 onPress={() => dispatch(draftActions.setAdded({ exerciseKey }))}
             />
         </Card>

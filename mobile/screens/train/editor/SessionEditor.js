@@ -26,8 +26,8 @@ const SHEETS_BY_NAME = {
     restLength: RestLengthSheet,
 };
 
-/** Edits the draft in DraftStoreContext. Only the active session has `onTick`, to start a rest. */
-const SessionEditor = ({ header, footer, onTick }) => {
+/** Edits the draft in DraftStoreContext. With `getRestSeconds(exerciseId)`, a tick starts a rest. */
+const SessionEditor = ({ header, footer, getRestSeconds }) => {
     const draftStore = useDraftStore();
     const dialogs = useDialogs();
     const toaster = useToaster();
@@ -37,7 +37,7 @@ const SessionEditor = ({ header, footer, onTick }) => {
     const [sheet, showSheet] = useState(null);
     const Sheet = SHEETS_BY_NAME[sheet?.name];
 
-    const hasRestTimer = Boolean(onTick);
+    const hasRestTimer = Boolean(getRestSeconds);
     const menus = useMemo(
         () =>
             createEditorMenus({
@@ -51,8 +51,8 @@ const SessionEditor = ({ header, footer, onTick }) => {
         [draftStore, dialogs, toaster, showPicker, hasRestTimer],
     );
     const renderCard = useCallback(
-        ({ item }) => <ExerciseCard exerciseKey={item} menus={menus} onTick={onTick} />,
-        [menus, onTick],
+        ({ item }) => <ExerciseCard exerciseKey={item} menus={menus} getRestSeconds={getRestSeconds} />,
+        [menus, getRestSeconds],
     );
     // An Undo must not outlive the draft that it would change.
     useEffect(() => toaster.dismissUndo, [toaster]);

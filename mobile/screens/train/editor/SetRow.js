@@ -1,6 +1,5 @@
 import { memo, useMemo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { isTickedSet, isValidSet } from '../../../../common/rules/training/sessionDraft.js';
 import { findSetByNumber } from '../../../../common/rules/training/sessionStats.js';
 import { parseSetAmount, parseSetWeight } from '../../../../common/rules/training/setInput.js';
@@ -9,8 +8,7 @@ import { draftActions } from '../../../src/store/training/draftSlice.js';
 import { MAX_COMPACT_FONT_SCALE, createThemedStyles } from '../../../src/theme/index.js';
 import { formatInputValue } from '../../../src/utils/numberFormat.js';
 import { formatCompactSet } from '../../../src/utils/trainingFormat.js';
-import { selectSetRow } from './draftSelectors.js';
-import { useDraftSelector, useDraftStore } from './draftStore.js';
+import { useDraftStore } from './draftStore.js';
 import { SET_COLUMNS } from './setColumns.js';
 import SetInput from './SetInput.js';
 import SetNumberButton from './SetNumberButton.js';
@@ -25,8 +23,9 @@ const getAmountError = ({ amountText }, isTimed) =>
         : parseSetAmount(amountText, isTimed).error;
 
 /** One set. `card` holds what all of an exercise's rows share. */
-const SetRow = ({ card, setKey }) => {
-    const { exerciseKey, exercise, isTimed, weightUnit, bests, previousSets } = card;
+const SetRow = ({ card, set, setNumber, isRecord, isNext }) => {
+    const { exerciseKey, exercise, isTimed, weightUnit, previousSets } = card;
+    const setKey = set.key;
     const styles = useStyles();
     const { dispatch } = useDraftStore();
     const [wasTickRefused, setWasTickRefused] = useState(false);
@@ -41,15 +40,7 @@ const SetRow = ({ card, setKey }) => {
         }),
         [card, dispatch, exerciseKey, setKey],
     );
-    const row = useDraftSelector(
-        (draft) => selectSetRow(draft, { ...keys, measure: exercise.measure, bests }),
-        shallowEqual,
-    );
-    if (!row) {
-        return null;
-    }
 
-    const { set, setNumber, isRecord } = row;
     const isTicked = isTickedSet(set);
     const previousSet = findSetByNumber(previousSets, { warmUp: set.warmUp, setNumber });
     const setName = `${exercise.name} ${set.warmUp ? 'warm-up' : 'set'} ${setNumber}`;
@@ -64,16 +55,17 @@ const SetRow = ({ card, setKey }) => {
             dispatch(draftActions.setUnticked(keys));
         } else if (isValidSet(set)) {
             Keyboard.dismiss();
-            dispatch(draftActions.setTicked({ ...keys, tickedAt: new Date().toISOString() }));
-            card.onTick();
+            const tickedAt = new Date().toISOString();
+            const restSeconds = card.getRestSeconds();
+            dispatch(draftActions.setTicked({ ...keys, tickedAt, restSeconds }));
         } else if (set.amount === null) {
             amountInputRef.current.focus();
         }
     };
 
     return (
-        <View style={[styles.container, isTicked && styles.tickedContainer]}>
-            <View style={SET_COLUMNS.row}>
+        <>
+            <View style={[SET_COLUMNS.row, styles.row, isTicked && styles.tickedRow]}>
                 <SetNumberButton
                     setName={setName}
                     setNumber={setNumber}
@@ -111,9 +103,9 @@ const SetRow = ({ card, setKey }) => {
                     style={SET_COLUMNS.amount}
                 />
                 <SetTick
-                    setKey={setKey}
                     label={`${setName} done`}
                     isTicked={isTicked}
+                    isNext={isNext}
                     onPress={toggleTick}
                 />
             </View>
@@ -128,14 +120,14 @@ const SetRow = ({ card, setKey }) => {
                     {weightError || amountError}
                 </AppText>
             )}
-        </View>
+        </>
     );
 };
 
 const useStyles = createThemedStyles((palette) => ({
-    container: { paddingVertical: 3 },
-    tickedContainer: { backgroundColor: palette.tints.success },
-    error: { paddingHorizontal: 12, paddingTop: 4, textAlign: 'right' },
+    row: { paddingVertical: 3 },
+    tickedRow: { backgroundColor: palette.tints.success },
+    error: { paddingHorizontal: 12, paddingBottom: 4, textAlign: 'right' },
 }));
 
 export default memo(SetRow);

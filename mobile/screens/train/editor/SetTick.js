@@ -1,12 +1,9 @@
 import IconButton from '../../../components/IconButton.js';
 import { createThemedStyles } from '../../../src/theme/index.js';
-import { selectNextSetKey } from './draftSelectors.js';
-import { useDraftSelector } from './draftStore.js';
 
 /** The done tick. The session's first unticked one is outlined. */
-const SetTick = ({ setKey, label, isTicked, onPress }) => {
+const SetTick = ({ label, isTicked, isNext, onPress }) => {
     const styles = useStyles();
-    const isNext = useDraftSelector((draft) => selectNextSetKey(draft) === setKey);
     const untickedTone = isNext ? 'accent' : 'faint';
     return (
         <IconButton

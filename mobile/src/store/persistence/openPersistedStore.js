@@ -48,6 +48,9 @@ export const openPersistedStore = async ({ storage, reducer, layout }) => {
         // Both development checks traverse the whole history on every action.
         middleware: (getDefaultMiddleware) =>
             getDefaultMiddleware({ immutableCheck: false, serializableCheck: false }),
+        // The default notifies listeners of a batched action just before the frame, delaying it.
+        enhancers: (getDefaultEnhancers) =>
+            getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
         devTools: false,
     });
     const persistor = await new Promise((resolve) => {

@@ -4,12 +4,7 @@ import { prefillSets, toSessionFields } from '../../../../common/rules/training/
 import { saveRecord } from '../logs/actions.js';
 import { savePreferences, selectPreferences } from '../preferences.js';
 import { draftActions } from './draftSlice.js';
-import {
-    selectActiveSession,
-    selectExercise,
-    selectPreviousSets,
-    selectRestSeconds,
-} from './selectors.js';
+import { selectActiveSession, selectExercise, selectPreviousSets } from './selectors.js';
 
 /** A draft exercise prefilled from last time. Without `defaultSets`, it has as many sets as then. */
 export const createDraftExercise = (state, { exerciseId, defaultSets }, startedAt) => {
@@ -57,15 +52,6 @@ export const finishSession = (endedAt) => (dispatch, getState) => {
     const sessionId = dispatch(saveDraft({ ...draft, endedAt }));
     dispatch(draftActions.draftClosed());
     return sessionId;
-};
-
-export const startRest = (exerciseId) => (dispatch, getState) => {
-    const seconds = selectRestSeconds(getState(), exerciseId);
-    dispatch(
-        seconds > 0
-            ? draftActions.restStarted({ exerciseId, seconds, nowMs: Date.now() })
-            : draftActions.restCancelled(),
-    );
 };
 
 /** Choosing a length also turns the timer on, so that the choice has an effect. */

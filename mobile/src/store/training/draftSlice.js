@@ -46,6 +46,12 @@ const insertSet = (draft, exercise, index, set) => {
     }
 };
 
+const createRest = ({ exerciseId }, startedAt, seconds) => ({
+    exerciseId,
+    seconds,
+    endsAtMs: Date.parse(startedAt) + seconds * 1000,
+});
+
 const exerciseReducers = {
     exercisesInserted: (draft, { payload: { exercises, index = draft.exercises.length } }) => {
         const freeCount = RECORD_LIMITS.exercisesPerSession.max - draft.exercises.length;
@@ -106,9 +112,11 @@ const setReducers = {
         set.amount = parseSetAmount(set.amountText, exercise.isTimed).value ?? null;
     },
     setTicked: (draft, { payload }) => {
-        const { set, laterSets } = locateSet(draft, payload);
+        const { tickedAt, restSeconds } = payload;
+        const { exercise, set, laterSets } = locateSet(draft, payload);
         set.done = true;
-        draft.lastTickAt = payload.tickedAt;
+        draft.lastTickAt = tickedAt;
+        draft.rest = restSeconds ? createRest(exercise, tickedAt, restSeconds) : undefined;
         // A first-time exercise has no last time to copy, so its next row copies this one.
         if (laterSets[0]?.amountText === '') {
             laterSets[0].amount = set.amount;
@@ -153,9 +161,6 @@ const sessionReducers = {
             set.weightKg ??= 0;
             delete set.weightText;
         }
-    },
-    restStarted: (draft, { payload: { exerciseId, seconds, nowMs } }) => {
-        draft.rest = { exerciseId, seconds, endsAtMs: nowMs + seconds * 1000 };
     },
     restAdjusted: ({ rest }, { payload: deltaSeconds }) => {
         const seconds = clamp(
