@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
 import Column from '../../../components/Column.js';
@@ -20,6 +20,8 @@ import RestLengthSheet from './RestLengthSheet.js';
 import SessionTextFields from './SessionTextFields.js';
 import { useDraftExercisePicker } from './useDraftExercisePicker.js';
 
+const FIRST_RENDER_CARD_COUNT = 3;
+
 const SHEETS_BY_NAME = {
     instructions: InstructionsSheet,
     plates: PlateSheet,
@@ -33,6 +35,8 @@ const SessionEditor = ({ header, footer, getRestSeconds }) => {
     const toaster = useToaster();
     const scrollRef = useAnimatedRef();
     const exerciseKeys = useDraftSelector(selectExerciseKeys, shallowEqual);
+    // The screen opens with the cards that fill it. The others mount in a background render.
+    const cardCount = useDeferredValue(Infinity, FIRST_RENDER_CARD_COUNT);
     const showPicker = useDraftExercisePicker();
     const [sheet, showSheet] = useState(null);
     const Sheet = SHEETS_BY_NAME[sheet?.name];
@@ -51,7 +55,9 @@ const SessionEditor = ({ header, footer, getRestSeconds }) => {
         [draftStore, dialogs, toaster, showPicker, hasRestTimer],
     );
     const renderCard = useCallback(
-        ({ item }) => <ExerciseCard exerciseKey={item} menus={menus} getRestSeconds={getRestSeconds} />,
+        ({ item }) => (
+            <ExerciseCard exerciseKey={item} menus={menus} getRestSeconds={getRestSeconds} />
+        ),
         [menus, getRestSeconds],
     );
     // An Undo must not outlive the draft that it would change.
@@ -69,7 +75,7 @@ const SessionEditor = ({ header, footer, getRestSeconds }) => {
                     />
                 ) : (
                     <SortableColumn
-                        keys={exerciseKeys}
+                        keys={exerciseKeys.slice(0, cardCount)}
                         renderItem={renderCard}
                         onReorder={(keys) =>
                             draftStore.dispatch(draftActions.exercisesReordered(keys))
