@@ -6,9 +6,13 @@ import { join } from 'node:path';
 import { after, afterEach, before, test } from 'node:test';
 import { promisify } from 'node:util';
 import { createApiClient, pullChanges, signUpMember } from '../../dev/apiCalls.js';
+import { accountReceived } from '../../mobile/src/store/account.js';
 import { selectRecords } from '../../mobile/src/store/logs/selectors.js';
+import { savePreferences } from '../../mobile/src/store/preferences.js';
 import { selectIsSyncing } from '../../mobile/src/store/status.js';
 import { selectSyncStatus } from '../../mobile/src/store/syncStatus.js';
+import { startSession } from '../../mobile/src/store/training/actions.js';
+import { selectActiveSession } from '../../mobile/src/store/training/selectors.js';
 import { watchState } from '../../mobile/src/store/watchState.js';
 import { startTestServer } from '../support/testServer.js';
 import { createTestPhone } from './support/testPhone.js';
@@ -125,4 +129,61 @@ test('a phone whose token the restore lost puts its records back after the next 
     await phone.launch();
     await signIn(phone, member);
     assert.deepEqual(await listServerNames(member), ['After backup']);
+});
+
+/** Signs up after a backup, runs `logData(phone)`, then restores. The phone ends signed out. */
+const loseAccountInRestore = async (logData) => {
+    const restoreDatabase = await backUpDatabase();
+    const member = await signUpMember(server, { password: PASSWORD });
+    const phone = await openPhone(member);
+    phone.dispatch(accountReceived(await member.api.get('/me')));
+    logData(phone);
+    await syncPhone(phone);
+    await restoreDatabase();
+    await syncUntilSignedOut(phone);
+    await phone.launch();
+    return { phone, lostMember: member };
+};
+
+const signUpOnPhone = async (phone, email) => {
+    const member = await signUpMember(server, { email, password: PASSWORD });
+    await signIn(phone, member);
+    return member;
+};
+
+const logSession = (phone) => phone.saveSession({ name: 'After backup' });
+
+test("signing up again uploads a lost account's records", async () => {
+    const { phone, lostMember } = await loseAccountInRestore(logSession);
+    const member = await signUpOnPhone(phone, lostMember.email);
+    assert.deepEqual(await listServerNames(member), ['After backup']);
+});
+
+test("signing up again uploads a lost account's preferences under the new id", async () => {
+    const { phone, lostMember } = await loseAccountInRestore(({ dispatch }) =>
+        dispatch(savePreferences({ units: 'imperial' })),
+    );
+    const member = await signUpOnPhone(phone, lostMember.email);
+    const [{ id, data }] = (await pullChanges(member.api)).changes;
+    assert.deepEqual([id, data.units], [member.user.id, 'imperial']);
+});
+
+test("signing up again resumes a lost account's active session", async () => {
+    const { phone, lostMember } = await loseAccountInRestore(({ dispatch }) =>
+        dispatch(startSession({ name: 'Leg day' })),
+    );
+    await signUpOnPhone(phone, lostMember.email);
+    assert.equal(phone.select(selectActiveSession).name, 'Leg day');
+});
+
+test("signing up again removes a lost account's rows from the phone", async () => {
+    const { phone, lostMember } = await loseAccountInRestore(logSession);
+    await signUpOnPhone(phone, lostMember.email);
+    assert.deepEqual(phone.listRowKeys(new RegExp(lostMember.user.id)), []);
+});
+
+test("another email address gets none of a lost account's records", async () => {
+    const { phone } = await loseAccountInRestore(logSession);
+    await signUpOnPhone(phone, 'classmate@school.example');
+    assert.deepEqual(listPhoneNames(phone), []);
 });

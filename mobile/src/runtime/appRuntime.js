@@ -3,6 +3,7 @@ import { revokeToken } from '../api/auth.js';
 import { createApiClient, setClientToken, wasSentWithCurrentToken } from '../api/client.js';
 import { putPassword } from '../api/me.js';
 import { deviceChanged, openDeviceStore } from '../store/deviceStore.js';
+import { recoverLostAccountLogs } from './lostAccount.js';
 import { openMemberRuntime } from './memberRuntime.js';
 
 const UNSAVED_DATA_MESSAGE =
@@ -105,7 +106,8 @@ export const createAppRuntime = (services) => {
             return;
         }
         // A restart after the next write must not pair this token with another member's data.
-        if (!(await saveDevice({ memberId: null }))) {
+        const isDeviceStored = await saveDevice({ memberId: null });
+        if (!isDeviceStored || !(await recoverLostAccountLogs(services.storage, user))) {
             throw new Error(UNWRITABLE_STORAGE_MESSAGE);
         }
         await services.tokenVault.writeToken(token);

@@ -5,8 +5,12 @@ import { deletionRequested, selectClub } from '../store/account.js';
 import { requeueEntries } from '../store/logs/actions.js';
 import { changeDiscarded, recordEvicted } from '../store/logs/reducer.js';
 import { openMemberStore } from '../store/memberStore.js';
-import { SYNC_ROW_KEY, isKeptOnSignOut } from '../store/persistence/memberLayout.js';
-import { createScopedStorage } from '../store/persistence/scopedStorage.js';
+import {
+    RESTORE_EMAIL_ROW_KEY,
+    SYNC_ROW_KEY,
+    isKeptOnSignOut,
+} from '../store/persistence/memberLayout.js';
+import { createMemberStorage } from '../store/persistence/memberStorage.js';
 import { saveDeferredPreferences } from '../store/preferences.js';
 import { offlineStateChanged } from '../store/status.js';
 import { selectIsFirstSync } from '../store/syncStatus.js';
@@ -23,9 +27,21 @@ export const ACCOUNT_QUERY_KEY = ['account'];
  * Nothing is shared with the next member's runtime, so a late response cannot reach their data.
  */
 export const openMemberRuntime = async ({ services, memberId, token, onUnauthorized }) => {
-    const storage = createScopedStorage(services.storage, `member/${memberId}/`);
+    const storage = createMemberStorage(services.storage, memberId);
     const { store, flush, close: closeStore } = await openMemberStore(storage);
     const { queryClient, removeStoredQueries } = createQueryCache(storage);
+
+    // A restore can lose the token or the whole account. Queued records outlive the sign-out.
+    const keepLogsIfRestored = (epoch) => {
+        const { account, logs } = store.getState();
+        if (!epoch || epoch === logs.sync.epoch) {
+            return;
+        }
+        if (account.user) {
+            storage.setItem(RESTORE_EMAIL_ROW_KEY, account.user.email).catch(noop);
+        }
+        adoptEpoch(store, epoch);
+    };
 
     const handleFailure = (error, response) => {
         store.dispatch(offlineStateChanged(error.isOffline));
@@ -37,11 +53,7 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
             );
         }
         if (error.status === 401) {
-            // A restore can lose the token along with recent records. Queued records outlive sign-out.
-            const epoch = response.headers['chalkbell-epoch'];
-            if (epoch) {
-                adoptEpoch(store, epoch);
-            }
+            keepLogsIfRestored(response.headers['chalkbell-epoch']);
             onUnauthorized(response);
         }
     };

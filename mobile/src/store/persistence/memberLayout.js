@@ -5,12 +5,14 @@ import { replayQueue } from '../logs/merge.js';
 import { EMPTY_TABLES, findRecord } from '../logs/tables.js';
 
 export const SYNC_ROW_KEY = 'sync';
+export const RESTORE_EMAIL_ROW_KEY = 'emailAtRestore';
 
 // Slices that are one row each. Unsynced work outlives a sign-out; the rest does not.
 const UNSYNCED_SLICES = ['activeSession', 'deferredPreferences', 'editorBackups', 'quizAttempts'];
 const SINGLE_ROW_SLICES = [...UNSYNCED_SLICES, 'account', 'notificationSettings'];
 
-export const isKeptOnSignOut = (key) => key.startsWith('queue/') || UNSYNCED_SLICES.includes(key);
+export const isKeptOnSignOut = (key) =>
+    key.startsWith('queue/') || [...UNSYNCED_SLICES, RESTORE_EMAIL_ROW_KEY].includes(key);
 
 const createShardKeys = (tableName) =>
     mapValues(EMPTY_TABLES, (shards, type) =>

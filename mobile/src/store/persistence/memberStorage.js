@@ -1,7 +1,15 @@
 import { mapKeys } from 'es-toolkit';
 
-/** A view of the key-value `storage` that holds only the keys under `prefix`. */
-export const createScopedStorage = (storage, prefix) => {
+/** The ids of the members who have a row named `rowKey` in the key-value `storage`. */
+export const listMemberIdsWithRow = async (storage, rowKey) =>
+    (await storage.getAllKeys())
+        .map((key) => key.split('/'))
+        .filter(([scope, , name]) => scope === 'member' && name === rowKey)
+        .map(([, memberId]) => memberId);
+
+/** A view of the key-value `storage` that holds only one member's rows. */
+export const createMemberStorage = (storage, memberId) => {
+    const prefix = `member/${memberId}/`;
     const addPrefix = (key) => prefix + key;
     const removePrefix = (key) => key.slice(prefix.length);
     let isWritable = true;
