@@ -46,6 +46,7 @@ const useStyles = createThemedStyles((palette) => ({
         flexGrow: 1,
         flexShrink: 1,
         paddingHorizontal: 2,
+        paddingVertical: 4,
         minHeight: 56,
         justifyContent: 'center',
     },

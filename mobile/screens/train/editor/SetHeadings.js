@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import { SET_COLUMNS } from './setColumns.js';
 
@@ -18,7 +18,7 @@ const SetHeadings = ({ measure, isTimed, weightUnit }) => {
                     tone="faint"
                     isCentered
                     maxFontSizeMultiplier={1.2}
-                    style={SET_COLUMNS[column]}
+                    style={[SET_COLUMNS[column], styles.heading]}
                 >
                     {heading}
                 </AppText>
@@ -27,5 +27,8 @@ const SetHeadings = ({ measure, isTimed, weightUnit }) => {
         </View>
     );
 };
+
+// Tighter than other labels, so that "Last time" fits one line on a 320 pt screen.
+const styles = StyleSheet.create({ heading: { letterSpacing: 0.2 } });
 
 export default SetHeadings;
