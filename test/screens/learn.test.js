@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAppRuntime } from '../../mobile/src/runtime/appRuntime.js';
 import { buildLesson, buildPick } from '../support/learningFixtures.js';
 import { pressButton, pressControl, setUpApp, typeText } from './support/appHarness.js';
@@ -20,11 +20,17 @@ const startQuiz = async (admin) => {
     return { services, lessonId: id };
 };
 
-const finishQuiz = async () => {
-    for (const buttonName of ['Next', 'Next', 'Finish']) {
+const answerQuestions = async () => {
+    for (let questionIndex = 0; questionIndex < 2; questionIndex += 1) {
         await pressControl('radio', 'When you are warm');
-        await pressButton(buttonName);
+        await pressButton('Next');
     }
+    await pressControl('radio', 'When you are warm');
+};
+
+const finishQuiz = async () => {
+    await answerQuestions();
+    await pressButton('Finish');
 };
 
 const openPickList = async (admin) => {
@@ -50,6 +56,15 @@ test('lessons and picks can be read offline without the tab having been opened',
     await pressControl('tab', 'Club picks');
     await pressButton(/^Is strength training safe/);
     expect(await screen.findByText("What it doesn't show")).toBeOnTheScreen();
+});
+
+test('Done is disabled right after Finish, so a double tap keeps the result open', async () => {
+    await startQuiz(await app.createMember());
+    await answerQuestions();
+    fireEvent.press(screen.getByRole('button', { name: 'Finish' }));
+    const doneButton = screen.getByRole('button', { name: 'Done' });
+    expect(doneButton).toBeDisabled();
+    await waitFor(() => expect(doneButton).toBeEnabled());
 });
 
 test('a pending score survives signing out', async () => {

@@ -12,11 +12,14 @@ import Screen from '../../../components/Screen.js';
 import Section from '../../../components/Section.js';
 import { ROUTES } from '../../../navigation/routes.js';
 import { usePublishedLessons } from '../../../src/hooks/learning.js';
+import { useDelayedFlag } from '../../../src/hooks/useDelayedFlag.js';
 import { MAX_COMPACT_FONT_SCALE } from '../../../src/theme/index.js';
 import OfflineBanner from '../../shared/OfflineBanner.js';
 import { formatReadingTime, formatScore, getTopicTile } from '../lessons/lessonDisplay.js';
 import QuestionReview from './QuestionReview.js';
 import SaveStatusPill from './SaveStatusPill.js';
+
+const DOUBLE_TAP_MS = 400;
 
 const describeResult = ({ score, total }) => {
     if (score === total) {
@@ -32,6 +35,8 @@ const QuizResult = ({ lesson, answers, onRetake }) => {
     const { data: lessons = [] } = usePublishedLessons();
     const nextLesson = findNextLesson(lessons, lesson.id);
     const result = markQuiz(lesson.quiz, answers);
+    // Done replaces Finish at the same position, so a double tap would skip the result.
+    const isDoneEnabled = useDelayedFlag(true, DOUBLE_TAP_MS);
     const spokenScore = `You scored ${result.score} out of ${result.total}.`;
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(spokenScore);
@@ -46,7 +51,11 @@ const QuizResult = ({ lesson, answers, onRetake }) => {
             footer={
                 <ButtonRow>
                     <Button label="Try again" variant="tinted" onPress={onRetake} />
-                    <Button label="Done" onPress={() => navigation.popToTop()} />
+                    <Button
+                        label="Done"
+                        disabled={!isDoneEnabled}
+                        onPress={() => navigation.popToTop()}
+                    />
                 </ButtonRow>
             }
         >
