@@ -9,6 +9,7 @@ const LAYOUT_DELAY_MS = 300;
 const VARIANTS = [
     { name: 'dark-390', colorScheme: 'dark', width: 390, height: 844, isAudited: true },
     { name: 'dark-320', colorScheme: 'dark', width: 320, height: 640 },
+    { name: 'light-430', colorScheme: 'light', width: 430, height: 932 },
     { name: 'light-320', colorScheme: 'light', width: 320, height: 640 },
     { name: 'large-text-320', colorScheme: 'light', width: 320, height: 640, fontScale: 1.3 },
     { name: 'light-390', colorScheme: 'light', width: 390, height: 844, isAudited: true },

@@ -11,6 +11,8 @@ import {
 const captureSheet = async (phone, capture) => {
     const { page } = phone;
     await phone.openTab('Fuel');
+    // Before the first push, because a retry that is already in flight would skip a new route.
+    await rejectPushes(page, 'drink');
     await phone.goOffline();
     await tapButton(page, '+250 ml');
     await tapButton(page, /Bottle/);
@@ -18,7 +20,6 @@ const captureSheet = async (phone, capture) => {
     await tapButton(page, /^Sync: /);
     await capture(phone, 'offline');
 
-    await rejectPushes(page, 'drink');
     await phone.goOnline();
     await waitForText(page, 'Choose a real date.');
     await capture(phone, 'rejected');
