@@ -9,6 +9,7 @@ import {
     getField,
     getText,
     tapButton,
+    waitForSheet,
     waitForText,
     waitForTextRemoval,
 } from './support/controls.js';
@@ -142,6 +143,7 @@ test('a drink can be changed, removed and brought back', async () => {
     await tapButton(page, '+250 ml');
     await tapButton(page, 'Drinks (1)');
     await tapButton(page, /^250 ml/);
+    await waitForSheet(page);
     await tapButton(page, '330 ml');
     await tapButton(page, /^Time/);
     await phone.pickTime('08:15');

@@ -20,3 +20,7 @@ export const waitForText = (page, text) => getText(page, text).first().waitFor()
 
 export const waitForTextRemoval = (page, text) =>
     getText(page, text).first().waitFor({ state: 'detached' });
+
+/** Waits for a sheet's entrance to end. Under a fake clock, it can look stable while it moves. */
+export const waitForSheet = (page) =>
+    page.locator('[role="dialog"][style*="translateY(0px)"]').waitFor();

@@ -59,7 +59,8 @@ const createPickerControls = (page) => {
         const dialog = page.getByRole('dialog', { name: `Choose a ${mode}` });
         await dialog.locator('input').fill(value);
         await dialog.getByRole('button', { name: 'OK' }).tap();
-        await dialog.waitFor({ state: 'detached' });
+        // A query by role stops matching once the dialog hides, before it has reported its value.
+        await page.locator('dialog').waitFor({ state: 'detached' });
     };
     return {
         /** Confirms the open date picker with `date`, given as YYYY-MM-DD. */
