@@ -136,3 +136,10 @@ test('a tick with a rest length of 0 ends the running rest', async (t) => {
     training.tickSet(1, 0);
     assert.equal(training.getState().activeSession.rest, undefined);
 });
+
+test('adjusting a rest that has been ended changes nothing', async (t) => {
+    const training = await repeatBenchPress(t, [60]);
+    training.tickSet(0, 0);
+    training.dispatch(adjustRest(15));
+    assert.equal(selectRestSeconds(training.getState(), 'bench-press'), 90);
+});

@@ -35,7 +35,7 @@ const SessionEditor = ({ header, footer, getRestSeconds }) => {
     const toaster = useToaster();
     const scrollRef = useAnimatedRef();
     const exerciseKeys = useDraftSelector(selectExerciseKeys, shallowEqual);
-    // The screen opens with the cards that fill it. The others mount in a background render.
+    // The screen opens with the cards that fill it. The others mount after that first paint.
     const cardCount = useDeferredValue(Infinity, FIRST_RENDER_CARD_COUNT);
     const showPicker = useDraftExercisePicker();
     const [sheet, showSheet] = useState(null);

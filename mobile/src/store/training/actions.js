@@ -67,6 +67,10 @@ export const saveRestSeconds = (exerciseId, seconds) => (dispatch, getState) => 
 
 /** Lengthens or shortens the running rest, and remembers the new length for its exercise. */
 export const adjustRest = (deltaSeconds) => (dispatch, getState) => {
+    // The rest bar unmounts one task after a tick ends the rest.
+    if (!selectActiveSession(getState())?.rest) {
+        return;
+    }
     dispatch(draftActions.restAdjusted(deltaSeconds));
     const { exerciseId, seconds } = selectActiveSession(getState()).rest;
     dispatch(saveRestSeconds(exerciseId, seconds));
