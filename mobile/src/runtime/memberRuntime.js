@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import { createApiClient } from '../api/client.js';
 import { deleteAccount, fetchAccount } from '../api/me.js';
-import { deletionRequested, selectClub } from '../store/account.js';
+import { deletionRequested, selectClub, selectUser } from '../store/account.js';
 import { requeueEntries } from '../store/logs/actions.js';
 import { changeDiscarded, recordEvicted } from '../store/logs/reducer.js';
 import { openMemberStore } from '../store/memberStore.js';
@@ -33,14 +33,11 @@ export const openMemberRuntime = async ({ services, memberId, token, onUnauthori
 
     // A restore can lose the token or the whole account. Queued records outlive the sign-out.
     const keepLogsIfRestored = (epoch) => {
-        const { account, logs } = store.getState();
-        if (!epoch || epoch === logs.sync.epoch) {
-            return;
+        const wasRestored = epoch && adoptEpoch(store, epoch);
+        const user = selectUser(store.getState());
+        if (wasRestored && user) {
+            storage.setItem(RESTORE_EMAIL_ROW_KEY, user.email).catch(noop);
         }
-        if (account.user) {
-            storage.setItem(RESTORE_EMAIL_ROW_KEY, account.user.email).catch(noop);
-        }
-        adoptEpoch(store, epoch);
     };
 
     const handleFailure = (error, response) => {

@@ -18,11 +18,16 @@ const syncResponseSchema = z.object({
     epoch: z.string(),
 });
 
-/** A new epoch means that the database was restored: queues all records and resets the cursor. */
+/**
+ * A new epoch means that the database was restored: queues all records and resets the cursor.
+ * Returns whether `epoch` was new.
+ */
 export const adoptEpoch = (store, epoch) => {
-    if (epoch !== store.getState().logs.sync.epoch) {
+    const isNew = epoch !== store.getState().logs.sync.epoch;
+    if (isNew) {
         store.dispatch(epochChanged(epoch));
     }
+    return isNew;
 };
 
 const requestPage = async ({ apiClient, signal }, cursor, changes) => {

@@ -5,7 +5,7 @@ export const selectWeightUnit = (draft) => UNITS_BY_SYSTEM[draft.units].weight;
 
 export const selectExerciseKeys = (draft) => draft.exercises.map(({ key }) => key);
 
-const findUntickedSet = ({ sets }) => sets.find((set) => !isTickedSet(set));
+export const findUntickedSet = ({ sets }) => sets.find((set) => !isTickedSet(set));
 
 /** The key of the draft's first unticked set, if that set is in the exercise `exerciseKey`. */
 export const selectNextSetKey = (draft, exerciseKey) => {

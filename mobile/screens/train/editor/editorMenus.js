@@ -1,7 +1,6 @@
-import { isTickedSet } from '../../../../common/rules/training/sessionDraft.js';
 import { draftActions, findExercise, locateSet } from '../../../src/store/training/draftSlice.js';
 import { createMoveOptions } from '../moveOptions.js';
-import { selectExerciseKeys } from './draftSelectors.js';
+import { findUntickedSet, selectExerciseKeys } from './draftSelectors.js';
 
 /** The menus of a set and of an exercise. */
 export const createEditorMenus = ({
@@ -77,7 +76,7 @@ export const createEditorMenus = ({
                     icon: 'timer-outline',
                     onPress: () => showSheet({ name: 'restLength', exerciseId }),
                 },
-                createPlatesOption(exercise, sets.find((set) => !isTickedSet(set)) ?? sets.at(-1)),
+                createPlatesOption(exercise, findUntickedSet(draftExercise) ?? sets.at(-1)),
                 {
                     label: 'Replace exercise',
                     icon: 'swap-horizontal',
