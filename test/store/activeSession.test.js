@@ -117,10 +117,13 @@ test('an adjusted rest is remembered for that exercise only', async (t) => {
     assert.equal(selectRestSeconds(training.getState(), 'squat'), 90);
 });
 
-test('the rest length is 0 while the timer is off', async (t) => {
+test('no rest starts while the timer is off', async (t) => {
     const training = await repeatBenchPress(t, [60]);
     training.dispatch(savePreferences({ isRestTimerOn: false }));
-    assert.equal(selectRestSeconds(training.getState(), 'bench-press'), 0);
+    const restSeconds = selectRestSeconds(training.getState(), 'bench-press');
+    assert.equal(restSeconds, 0);
+    training.tickSet(0, restSeconds);
+    assert.equal(training.getState().activeSession.rest, undefined);
 });
 
 test('a rest ends its length after the tick', async (t) => {
